@@ -1,0 +1,19 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+
+import { nodeTransport } from '../../functions/src/portal/nodeTransport';
+import { createServerServices, type ServerServices } from '../../functions/src/ServerServices';
+import { PROJECT_ID, readInheritedEnvironment } from '../environment';
+import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
+import { restrictToHost } from '../restrictToHost';
+
+export function createDevServerServices(): ServerServices {
+  const { host } = readInheritedEnvironment();
+  // Without `serviceAccountId`, enqueuing a task asks the cloud metadata server for one.
+  const app =
+    getApps()[0] ??
+    initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@example.invalid' });
+  return createServerServices(app, {
+    transport: restrictToHost(nodeTransport, host),
+    receiptVerifier: fakeReceiptVerifier,
+  });
+}

@@ -1,0 +1,27 @@
+import type { CallableContract } from '@belfry/core/model/callable';
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+} from 'firebase-functions/https';
+import { z } from 'zod';
+
+/** Cloud Functions by deployed name. */
+export type FunctionGroup = Record<string, unknown>;
+
+/** Wraps `handleRequest` with the sign-in check and the contract's request validation. */
+export function createCallable<Request, Response>(
+  contract: CallableContract<Request, Response>,
+  handleRequest: (userId: string, request: Request) => Promise<Response>,
+  options: CallableOptions = {},
+): CallableFunction<unknown, Promise<Response>> {
+  return onCall(options, ({ auth, data }) => {
+    if (auth === undefined) {
+      throw new HttpsError('unauthenticated', `${contract.name} requires a signed-in user`);
+    }
+    const request = contract.requestSchema.safeParse(data);
+    if (!request.success) throw new HttpsError('invalid-argument', z.prettifyError(request.error));
+    return handleRequest(auth.uid, request.data);
+  });
+}
