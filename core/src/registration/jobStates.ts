@@ -32,10 +32,12 @@ export function isSessionReserved(job: JobTiming, nowMs: number): boolean {
   );
 }
 
-/** Why a Server Mode job on `connection` would fail now; null when access is ready. */
+/** Why a Server Mode job on the connection would fail now; null when access is ready. */
 export function getServerAccessFailure(
-  connection: Pick<Connection, 'serverAuthorized' | 'serverSession'>,
+  { serverAuthorized, serverSession }: Pick<Connection, 'serverAuthorized' | 'serverSession'>,
+  nowMs: number,
 ): 'access_not_ready' | 'session_expired' | null {
-  if (!connection.serverAuthorized) return 'access_not_ready';
-  return connection.serverSession?.status === 'active' ? null : 'session_expired';
+  if (!serverAuthorized || serverSession === null) return 'access_not_ready';
+  const { status, sessionExpiresAt } = serverSession;
+  return status === 'active' && nowMs < (sessionExpiresAt ?? Infinity) ? null : 'session_expired';
 }

@@ -1,13 +1,9 @@
 import type { RegistrationJob } from '../model/job';
 import type { ScheduleRefusal } from '../model/jobCallables';
-import { MINUTE_MS } from '../time/durations';
-import { MIN_SCHEDULING_LEAD_MS } from './timeline';
+import { MIN_SCHEDULING_LEAD_MS, OVERLAP_WINDOW_MS } from './timeline';
 
 export const JOB_CREDIT_COST = 1;
 export const MAX_OPEN_JOB_COUNT = 20;
-
-/** The attempts of two jobs can overlap when their `runAt` differ by less than this. */
-const OVERLAP_WINDOW_MS = MINUTE_MS;
 
 type PlannedJob = Pick<RegistrationJob, 'connectionId' | 'targetExternalId' | 'runAt' | 'deviceId'>;
 
@@ -35,4 +31,20 @@ export function findScheduleRefusal(
   // Only one runner can keep the requests of a connection sequential.
   if (overlappingJobs.some((other) => other.deviceId !== job.deviceId)) return 'conflicting_job';
   return credits < JOB_CREDIT_COST ? 'no_credits' : null;
+}
+
+/**
+ * The open jobs of one connection that run next and together: the earliest, and each one that
+ * overlaps its predecessor. Jobs with the same `runAt` are in the order scheduled.
+ */
+export function selectNextJobs<Job extends Pick<RegistrationJob, 'runAt' | 'createdAt'>>(
+  openJobs: Job[],
+): Job[] {
+  const jobs = [...openJobs].sort(
+    (first, second) => first.runAt - second.runAt || first.createdAt - second.createdAt,
+  );
+  const gapIndex = jobs.findIndex(
+    (job, index) => job.runAt - (jobs[index - 1] ?? job).runAt >= OVERLAP_WINDOW_MS,
+  );
+  return gapIndex === -1 ? jobs : jobs.slice(0, gapIndex);
 }

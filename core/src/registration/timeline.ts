@@ -4,11 +4,15 @@ import { MINUTE_MS, SECOND_MS } from '../time/durations';
 // A lead time is counted back from `runAt`.
 export const MIN_SCHEDULING_LEAD_MS = 10 * MINUTE_MS;
 export const PREPARATION_LEAD_MS = 15 * MINUTE_MS;
+/** From here on, a worker holds the session of a Server Mode job. */
+export const DISPATCH_LEAD_MS = 4 * MINUTE_MS;
 export const FINAL_CHECK_LEAD_MS = 2 * MINUTE_MS;
 
 export const MAX_ATTEMPT_COUNT = 5;
 export const RETRY_INTERVAL_MS = 2 * SECOND_MS;
 
+/** The attempts of two jobs can overlap when their `runAt` differ by less than this. */
+export const OVERLAP_WINDOW_MS = MINUTE_MS;
 /** No attempt starts later than this after `runAt`. */
 export const ATTEMPT_WINDOW_MS = 5 * MINUTE_MS;
 const LOCAL_START_TIMEOUT_MS = 2 * MINUTE_MS;
