@@ -1,0 +1,171 @@
+import type { PortalContext } from '../portalContext';
+import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnector';
+import { getCampusLocale } from './campusTime';
+import { getEnrolment } from './enrolment';
+import { parseSectionId, type SectionKey } from './externalIds';
+import {
+  createOutcome,
+  findStagingRefusal,
+  findTermRefusal,
+  getErrorOutcome,
+  getSubmissionOutcome,
+} from './outcomes';
+import { parseSummaryModels } from './parsePage';
+import {
+  fetchRegistrationPage,
+  openTerm,
+  saveTerm,
+  stageSections,
+  submitModels,
+} from './registrationSteps';
+import { tryParseJson } from './responses';
+import {
+  STATUS,
+  submissionResultSchema,
+  type RegistrationModel,
+  type SubmittedRow,
+} from './schemas';
+import { verifySession } from './signIn';
+
+/** Action codes differ by institution; `voiceType` says what an action does. */
+const REGISTER_VOICE_TYPE = 'R';
+
+/** The sections of one term, which go in one submission. */
+interface Batch {
+  term: string;
+  pin: string | null;
+  sectionByCrn: Map<string, SectionKey>;
+  /** Each step adds the outcomes that it decides. */
+  outcomeByCrn: Map<string, AttemptOutcome>;
+}
+
+function groupByTerm(requests: RegistrationRequest[]): Map<string, Batch> {
+  const batches = new Map<string, Batch>();
+  for (const { targetExternalId, pin } of requests) {
+    const section = parseSectionId(targetExternalId);
+    if (section === null) continue;
+    const { term } = section;
+    const batch: Batch = batches.get(term) ?? {
+      term,
+      pin,
+      sectionByCrn: new Map(),
+      outcomeByCrn: new Map(),
+    };
+    batch.pin ||= pin;
+    batch.sectionByCrn.set(section.courseReferenceNumber, section);
+    batches.set(term, batch);
+  }
+  return batches;
+}
+
+function setRemainingOutcomes(batch: Batch, getOutcome: (crn: string) => AttemptOutcome): void {
+  for (const crn of batch.sectionByCrn.keys()) {
+    if (!batch.outcomeByCrn.has(crn)) batch.outcomeByCrn.set(crn, getOutcome(crn));
+  }
+}
+
+/** True for a row that an earlier attempt staged. A pending or refused drop does not qualify. */
+function isStagedRegistration(model: RegistrationModel): boolean {
+  const actionCode = model.selectedAction ?? model.courseRegistrationStatus;
+  const action = model.registrationActions?.find(
+    (entry) => entry.courseRegistrationStatus === actionCode,
+  );
+  const isStaged =
+    model.statusIndicator === STATUS.pending || model.statusIndicator === STATUS.refused;
+  return isStaged && action?.voiceType === REGISTER_VOICE_TYPE;
+}
+
+/** Stages the sections that the student's `summary` lacks, and returns the models to submit. */
+async function stageBatch(
+  context: PortalContext,
+  batch: Batch,
+  summary: RegistrationModel[],
+): Promise<RegistrationModel[]> {
+  const models: RegistrationModel[] = [];
+  const unstagedCrns: string[] = [];
+  for (const [crn, section] of batch.sectionByCrn) {
+    const enrolment = getEnrolment(summary, section);
+    const staged = summary.find(
+      (model) => model.courseReferenceNumber === crn && isStagedRegistration(model),
+    );
+    if (enrolment === 'registered')
+      batch.outcomeByCrn.set(crn, createOutcome('already_registered'));
+    else if (enrolment === 'waiting_list') batch.outcomeByCrn.set(crn, createOutcome(enrolment));
+    else if (staged) models.push(staged);
+    else unstagedCrns.push(crn);
+  }
+  if (unstagedCrns.length === 0) return models;
+
+  const staging = await stageSections(context, batch.term, unstagedCrns);
+  for (const crn of unstagedCrns) {
+    const refusal = findStagingRefusal(staging, crn);
+    const model = staging.aaData.find((item) => item.courseReferenceNumber === crn)?.model;
+    if (refusal) batch.outcomeByCrn.set(crn, refusal);
+    else if (model) models.push(model);
+  }
+  return models;
+}
+
+/**
+ * Returns no rows when the effect is unknown. Only a demand to sign in or to solve a CAPTCHA shows
+ * that Banner did not process the request.
+ */
+async function submitBatch(
+  context: PortalContext,
+  models: RegistrationModel[],
+): Promise<SubmittedRow[]> {
+  try {
+    const body = await submitModels(context, models);
+    // An HTML body can be an error page that follows a registration, so it is no proof of expiry.
+    return tryParseJson(body, submissionResultSchema)?.data.update ?? [];
+  } catch (error) {
+    const { reason } = getErrorOutcome(error);
+    if (reason === 'session_expired' || reason === 'captcha') throw error;
+    return [];
+  }
+}
+
+async function registerBatch(context: PortalContext, batch: Batch): Promise<void> {
+  if (context.sessionValues.synchronizerToken === undefined) await verifySession(context);
+  const access = await openTerm(context, batch.term, batch.pin);
+  const refusal = findTermRefusal(access, getCampusLocale(context), context.clock.getNowMs());
+  if (refusal) return setRemainingOutcomes(batch, () => refusal);
+
+  const html = await fetchRegistrationPage(context);
+  if (html === null) return setRemainingOutcomes(batch, () => createOutcome('not_open'));
+
+  const models = await stageBatch(context, batch, parseSummaryModels(html));
+  if (models.length === 0) return;
+  const rows = await submitBatch(context, models);
+  setRemainingOutcomes(batch, (crn) => getSubmissionOutcome(rows, crn));
+}
+
+export async function prepareAttempt(
+  context: PortalContext,
+  requests: RegistrationRequest[],
+): Promise<void> {
+  await verifySession(context);
+  for (const term of groupByTerm(requests).keys()) await saveTerm(context, term);
+}
+
+/** After `prepareAttempt`, sends at most four requests for each term. */
+export async function attemptRegistration(
+  context: PortalContext,
+  requests: RegistrationRequest[],
+): Promise<AttemptOutcome[]> {
+  const batches = groupByTerm(requests);
+  for (const batch of batches.values()) {
+    try {
+      await registerBatch(context, batch);
+    } catch (error) {
+      const outcome = getErrorOutcome(error);
+      setRemainingOutcomes(batch, () => outcome);
+    }
+  }
+  return requests.map(({ targetExternalId }) => {
+    const section = parseSectionId(targetExternalId);
+    const outcome =
+      section && batches.get(section.term)?.outcomeByCrn.get(section.courseReferenceNumber);
+    return outcome ?? createOutcome('target_missing');
+  });
+}
