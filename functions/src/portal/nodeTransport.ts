@@ -1,4 +1,69 @@
-import { createFetchTransport } from '@belfry/core/portal/createFetchTransport';
-import type { PortalTransport } from '@belfry/core/portal/transport';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import type { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 
-export const nodeTransport: PortalTransport = createFetchTransport(fetch);
+import { PortalError } from '@belfry/core/portal/PortalError';
+import type { PortalTransport, TransportResponse } from '@belfry/core/portal/transport';
+
+const DEFAULT_HEADERS = { Accept: '*/*', 'Accept-Encoding': 'gzip', 'User-Agent': 'Belfry' };
+
+function readBody(response: IncomingMessage, maxResponseBytes: number): Promise<string> {
+  const isCompressed = response.headers['content-encoding'] === 'gzip';
+  const stream: Readable = isCompressed ? response.pipe(createGunzip()) : response;
+  return new Promise((resolve, reject) => {
+    const chunks: Buffer[] = [];
+    let byteCount = 0;
+    response.on('error', reject);
+    stream.on('error', reject);
+    stream.on('end', () => resolve(new TextDecoder().decode(Buffer.concat(chunks))));
+    stream.on('data', (chunk: Buffer) => {
+      chunks.push(chunk);
+      byteCount += chunk.length;
+      if (byteCount <= maxResponseBytes) return;
+      const message = `Body exceeds maxResponseBytes ${maxResponseBytes}`;
+      stream.destroy(new PortalError('response_too_large', message));
+    });
+  });
+}
+
+function toTransportResponse(response: IncomingMessage, body: string): TransportResponse {
+  const entries = Object.entries(response.headers);
+  return {
+    status: response.statusCode ?? 0,
+    headers: Object.fromEntries(entries.map(([name, value]) => [name, String(value)])),
+    setCookies: response.headers['set-cookie'] ?? [],
+    body,
+  };
+}
+
+/**
+ * Node's HTTP client, whose default agents keep connections alive. It issues a request in a fraction
+ * of the CPU time of `fetch`, which adds up when a worker sends 100 requests at one instant.
+ */
+export const nodeTransport: PortalTransport = async (request) => {
+  const { method, body, timeoutMs } = request;
+  const url = new URL(request.url);
+  const headers = { ...DEFAULT_HEADERS, ...request.headers };
+  let outgoing: http.ClientRequest | undefined;
+  let hasTimedOut = false;
+  const timer = setTimeout(() => {
+    hasTimedOut = true;
+    outgoing?.destroy();
+  }, timeoutMs);
+  try {
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      outgoing = (url.protocol === 'https:' ? https : http).request(url, { method, headers });
+      outgoing.on('response', resolve).on('error', reject).end(body);
+    });
+    return toTransportResponse(response, await readBody(response, request.maxResponseBytes));
+  } catch (error) {
+    outgoing?.destroy();
+    if (error instanceof PortalError) throw error;
+    // The original error is omitted because its message can contain a feed URL or a cookie.
+    const cause = hasTimedOut ? `exceeded timeoutMs ${timeoutMs}` : 'failed';
+    throw new PortalError('unreachable', `${method} ${url.origin} ${cause}`);
+  } finally {
+    clearTimeout(timer);
+  }
+};

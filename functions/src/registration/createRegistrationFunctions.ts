@@ -1,6 +1,42 @@
-import type { FunctionGroup } from '../createCallable';
-import type { ServerServices } from '../ServerServices';
+import {
+  cancelJobContract,
+  reportLocalJobContract,
+  scheduleJobContract,
+} from '@belfry/core/model/jobCallables';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
 
-export function createRegistrationFunctions(_services: ServerServices): FunctionGroup {
-  return {};
+import { createCallable, type FunctionGroup } from '../createCallable';
+import type { ServerServices } from '../ServerServices';
+import {
+  createSessionServices,
+  SECRET_OPTIONS,
+  TASK_OPTIONS,
+  type ConnectionTask,
+} from '../university/SessionServices';
+import { cancelJob } from './cancelJob';
+import { dispatchDueJobs } from './dispatchDueJobs';
+import { reportLocalJob } from './reportLocalJob';
+import { runJobBatch } from './runJobBatch';
+import { scheduleJob } from './scheduleJob';
+
+export function createRegistrationFunctions(serverServices: ServerServices): FunctionGroup {
+  const services = createSessionServices(serverServices);
+  return {
+    scheduleJob: createCallable(
+      scheduleJobContract,
+      (userId, request) => scheduleJob(services, userId, request),
+      SECRET_OPTIONS,
+    ),
+    cancelJob: createCallable(cancelJobContract, (userId, request) =>
+      cancelJob(services, userId, request),
+    ),
+    reportLocalJob: createCallable(reportLocalJobContract, (userId, report) =>
+      reportLocalJob(services, userId, report),
+    ),
+    dispatchDueJobs: onSchedule('* * * * *', () => dispatchDueJobs(services)),
+    runJobBatch: onTaskDispatched<ConnectionTask>(TASK_OPTIONS, ({ data }) =>
+      runJobBatch(services, data),
+    ),
+  };
 }
