@@ -1,0 +1,96 @@
+import { PortalError, toPortalResult } from '../../portal/PortalError';
+import type { PortalContext } from '../portalContext';
+import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnector';
+import { submitForm } from './facesRequests';
+import { fetchOption } from './fetchRegistrationPage';
+import { CONFIRMATION_FORM_ID, fillConfirmation, type Confirmation } from './fillConfirmation';
+import { sliceForm } from './html';
+import { classifyByOption, classifyMessage, classifyMissingButton, parseMessage } from './outcomes';
+import { isRegisterButton, listOptionButtons, parseStatus, parseWrapper } from './parseOption';
+import { CaptchaError, readBody } from './responses';
+
+/** Loads the page and presses the register button. Neither request is binding. */
+async function requestConfirmation(
+  context: PortalContext,
+  { targetExternalId, options }: RegistrationRequest,
+): Promise<Confirmation | AttemptOutcome> {
+  const match = await fetchOption(context, targetExternalId);
+  if (!match) return { reason: 'target_missing', portalMessage: null };
+
+  const wrapper = parseWrapper(match.option);
+  const button = listOptionButtons(wrapper).find(isRegisterButton);
+  if (!button) {
+    const portalMessage = parseStatus(wrapper).text || null;
+    return { reason: classifyMissingButton(wrapper, context), portalMessage };
+  }
+
+  const html = readBody(
+    await submitForm(context, match.page.form, { [button.name]: button.value }),
+  );
+  const formHtml = sliceForm(html, CONFIRMATION_FORM_ID);
+  if (formHtml !== '') return fillConfirmation(formHtml, options, context.timeZone);
+
+  const portalMessage = parseMessage(html);
+  const message = portalMessage ?? '';
+  const reason = classifyMessage(message) ?? classifyByOption(message, wrapper, context.timeZone);
+  return { reason, portalMessage };
+}
+
+/** The messages for a full group, an ineligible student and an exam are not documented. */
+async function verifyUnknownMessage(
+  context: PortalContext,
+  targetExternalId: string,
+  message: string,
+): Promise<AttemptOutcome['reason']> {
+  const result = await toPortalResult(fetchOption(context, targetExternalId));
+  if (!result.ok || !result.value) return 'ambiguous';
+  return classifyByOption(message, parseWrapper(result.value.option), context.timeZone);
+}
+
+async function submitConfirmation(
+  context: PortalContext,
+  targetExternalId: string,
+  { form, fields }: Confirmation,
+): Promise<AttemptOutcome> {
+  const portalMessage = parseMessage(readBody(await submitForm(context, form, fields)));
+  if (portalMessage === null) return { reason: 'ambiguous', portalMessage };
+  const reason =
+    classifyMessage(portalMessage) ??
+    (await verifyUnknownMessage(context, targetExternalId, portalMessage));
+  return { reason, portalMessage };
+}
+
+function classifyError(error: PortalError, isBindingSent: boolean): AttemptOutcome['reason'] {
+  if (error instanceof CaptchaError) return 'captcha';
+  if (error.failure === 'session_expired') return 'session_expired';
+  // TISS can register the student and still answer with an error.
+  if (isBindingSent) return 'ambiguous';
+  const isTemporary = error.failure === 'unreachable' || error.failure === 'maintenance';
+  return isTemporary ? 'portal_unavailable' : 'result_unknown';
+}
+
+async function attemptRequest(
+  context: PortalContext,
+  request: RegistrationRequest,
+): Promise<AttemptOutcome> {
+  let isBindingSent = false;
+  try {
+    const confirmation = await requestConfirmation(context, request);
+    if ('reason' in confirmation) return confirmation;
+    isBindingSent = true;
+    return await submitConfirmation(context, request.targetExternalId, confirmation);
+  } catch (error) {
+    if (!(error instanceof PortalError)) throw error;
+    return { reason: classifyError(error, isBindingSent), portalMessage: null };
+  }
+}
+
+/** Sequential, because parallel POSTs in one session produce false errors. */
+export async function attemptRegistration(
+  context: PortalContext,
+  requests: RegistrationRequest[],
+): Promise<AttemptOutcome[]> {
+  const outcomes: AttemptOutcome[] = [];
+  for (const request of requests) outcomes.push(await attemptRequest(context, request));
+  return outcomes;
+}
