@@ -11,14 +11,14 @@ import {
 import { getCourseCode } from './externalIds';
 import type { CodeList, Section } from './schemas';
 
-const MAX_TERM_COUNT = 6;
+const MAX_TERM_COUNT = 10;
 
 /** Past terms are "View Only", and an upcoming term can be too until its registration starts. */
 export function selectSearchTerms(terms: CodeList): string[] {
   const isOpen = (term: CodeList[number]): boolean => !/\(view only\)/i.test(term.description);
-  const newestOpenIndex = Math.max(terms.findIndex(isOpen), 0);
+  const upcomingIndex = Math.max(terms.findIndex(isOpen) - 1, 0);
   return terms
-    .filter((term, index) => index <= newestOpenIndex || isOpen(term))
+    .filter((term, index) => index === upcomingIndex || isOpen(term))
     .slice(0, MAX_TERM_COUNT)
     .map((term) => term.code);
 }
