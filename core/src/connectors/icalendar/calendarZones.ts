@@ -1,0 +1,60 @@
+import type { TimeRange } from '../../model/primitives';
+import { getOffsetMs } from '../../time/wallTime';
+import { getChildren, getText, type CalendarComponent } from './calendarComponent';
+import { createDefinedZone } from './createDefinedZone';
+import { createNamedZone, UTC_ZONE, type FeedZone } from './feedZone';
+import type { SpendSteps } from './stepBudget';
+
+export interface CalendarZones {
+  /** The zone of all-day events. */
+  dateZone: FeedZone;
+  /** The zone of times without `Z` or TZID. */
+  floatingZone: FeedZone;
+  /** An unknown `tzid` gives `floatingZone`. */
+  resolveZone: (tzid: string) => FeedZone;
+}
+
+/** Looking up a name constructs an `Intl.DateTimeFormat`, which is slow on the phone. */
+const ZONE_LOOKUP_STEP_COUNT = 10_000;
+/** Excludes labels such as "(UTC+01:00) Berlin", which `getOffsetMs` reads as a fixed offset. */
+const ZONE_NAME = /^[\w/+:-]+$/;
+/** As in "/mozilla.org/20070129_1/Europe/Vienna". */
+const VENDOR_PREFIX = /^\/(?:[^/]*\.[^/]*\/(?:(?:\d[^/]*|Tzfile)\/)?)?/;
+
+function findNamedZone(tzid: string, range: TimeRange): FeedZone | undefined {
+  if (/^(?:UTC|Z)$/i.test(tzid)) return UTC_ZONE;
+  const name = tzid.replace(VENDOR_PREFIX, '');
+  const isKnown = ZONE_NAME.test(name) && !Number.isNaN(getOffsetMs(range.startsAt, name));
+  return isKnown ? createNamedZone(name) : undefined;
+}
+
+/** A known name takes precedence over its VTIMEZONE, whose rules can be outdated or incomplete. */
+export function createCalendarZones(
+  calendar: CalendarComponent,
+  { timeZone, range, spendSteps }: { timeZone: string; range: TimeRange; spendSteps: SpendSteps },
+): CalendarZones {
+  const definitions = new Map(
+    getChildren(calendar, 'vtimezone').map((definition) => [
+      getText(definition, 'tzid'),
+      definition,
+    ]),
+  );
+  const zonesById = new Map<string, FeedZone | undefined>();
+
+  function findZone(tzid: string): FeedZone | undefined {
+    if (!zonesById.has(tzid)) {
+      if (tzid !== timeZone) spendSteps(ZONE_LOOKUP_STEP_COUNT);
+      const definition = definitions.get(tzid);
+      const zone =
+        findNamedZone(tzid, range) ??
+        (definition && createDefinedZone(definition, range, spendSteps));
+      zonesById.set(tzid, zone);
+    }
+    return zonesById.get(tzid);
+  }
+
+  const dateZone = createNamedZone(timeZone);
+  const calendarTzid = getText(calendar, 'x-wr-timezone');
+  const floatingZone = (calendarTzid === null ? undefined : findZone(calendarTzid)) ?? dateZone;
+  return { dateZone, floatingZone, resolveZone: (tzid) => findZone(tzid.trim()) ?? floatingZone };
+}
