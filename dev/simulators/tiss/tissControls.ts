@@ -1,3 +1,5 @@
+import { DAY_MS } from '@belfry/core/time/durations';
+
 import type { RegistrationSimulator } from '../PortalSimulator';
 import { createFeedToken } from './feed';
 import type { TissSettings } from './tissSettings';
@@ -68,7 +70,10 @@ export function createTissControls(state: TissState): TissControls {
       state.settings.idleTimeoutMs = idleTimeoutMs;
     },
     updateTarget,
-    setOpening: (targetExternalId, opensAt) => updateTarget(targetExternalId, { opensAt }),
+    setOpening: (targetExternalId, opensAt) => {
+      const closesAt = Math.max(getTarget(state, targetExternalId).closesAt, opensAt + DAY_MS);
+      updateTarget(targetExternalId, { opensAt, closesAt });
+    },
     setFreeSeatCount: (targetExternalId, seatCount) => {
       const capacity = Math.max(getTarget(state, targetExternalId).capacity ?? 0, seatCount);
       updateTarget(targetExternalId, { capacity, participantCount: capacity - seatCount });
