@@ -1,5 +1,6 @@
 export type PortalFailure =
   | 'session_expired'
+  | 'action_required'
   | 'maintenance'
   | 'unreachable'
   | 'unrecognized'
