@@ -13,9 +13,12 @@ import { groupBy } from './groupBy';
 import { createUpdate, type ImportSource } from './mergeContext';
 import type { ImportedCourse } from './snapshot';
 
-interface CourseContext extends ImportSource {
+interface CourseOwner extends ImportSource {
   userId: string;
   sourceId: string;
+}
+
+interface CourseContext extends CourseOwner {
   /** By course id, the one source that may rewrite the course. */
   primarySourceIds: Map<string, string>;
 }
@@ -28,11 +31,11 @@ function normalizeCourseCode(code: string): string {
     .replace(/[\s._\u2010-\u2015-]/g, '');
 }
 
-function deriveCourseId(course: ImportedCourse, context: CourseContext): string {
+export function deriveCourseId(course: ImportedCourse, owner: CourseOwner): string {
   const code = normalizeCourseCode(course.code ?? '');
   return code === ''
-    ? deriveRecordId(context.userId, 'course', context.sourceId, course.externalId)
-    : deriveRecordId(context.userId, 'course', context.institutionId, code);
+    ? deriveRecordId(owner.userId, 'course', owner.sourceId, course.externalId)
+    : deriveRecordId(owner.userId, 'course', owner.institutionId, code);
 }
 
 function toCourseFields(course: ImportedCourse): CourseFields {
@@ -101,17 +104,15 @@ export function mergeCourses(
   records: CourseRecord[],
   courses: ImportedCourse[],
   context: CourseContext,
-): { changes: RecordChange<CourseRecord>[]; courseIds: Map<string, string> } {
+): RecordChange<CourseRecord>[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const coursesById = groupBy(courses, (course) => deriveCourseId(course, context));
   const usedColors = records
     .filter((record) => !record.hidden && (!record.deleted || coursesById.has(record.id)))
     .map((record) => record.color);
   const changes: RecordChange<CourseRecord>[] = [];
-  const courseIds = new Map<string, string>();
 
   for (const [id, entries] of coursesById) {
-    for (const entry of entries) courseIds.set(entry.externalId, id);
     const fields = toCourseFields(entries.reduce(selectLatestCourse));
     const record = recordsById.get(id);
     if (record) {
@@ -123,5 +124,5 @@ export function mergeCourses(
       changes.push({ kind: 'create', record: createCourse({ id, fields, color }, context) });
     }
   }
-  return { changes, courseIds };
+  return changes;
 }

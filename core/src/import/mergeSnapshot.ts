@@ -5,7 +5,7 @@ import type { TimeRange } from '../model/primitives';
 import type { RecordChange } from '../model/recordPatch';
 import { getSourceId } from '../model/syncedRecord';
 import type { ImportAnnouncement, ImportSource, MergeContext } from './mergeContext';
-import { mergeCourses } from './mergeCourses';
+import { deriveCourseId, mergeCourses } from './mergeCourses';
 import { mergeCoursework } from './mergeCoursework';
 import { mergeEvents } from './mergeEvents';
 import type { PortalSnapshot } from './snapshot';
@@ -34,10 +34,14 @@ export interface MergeResult {
   announcements: ImportAnnouncement[];
 }
 
+export function listCreatedRecords<Value>(changes: RecordChange<Value>[]): Value[] {
+  return changes.flatMap((change) => (change.kind === 'create' ? [change.record] : []));
+}
+
 function getLowestSourceIds(records: (EventRecord | CourseworkRecord)[]): Map<string, string> {
   const sourceIds = new Map<string, string>();
-  for (const { deleted, sourceId, fields } of records) {
-    if (deleted || sourceId === null || fields.courseId === null) continue;
+  for (const { sourceId, fields } of records) {
+    if (sourceId === null || fields.courseId === null) continue;
     const lowestId = sourceIds.get(fields.courseId);
     if (lowestId === undefined || sourceId < lowestId) sourceIds.set(fields.courseId, sourceId);
   }
@@ -48,7 +52,10 @@ function getLowestSourceIds(records: (EventRecord | CourseworkRecord)[]): Map<st
  * Two portals title one course differently, so only one may rewrite it: the source of its classes,
  * or else of its other records. The lowest source id breaks a tie.
  */
-function getPrimarySourceIds({ events, coursework }: StoredRecords): Map<string, string> {
+function getPrimarySourceIds(
+  events: EventRecord[],
+  coursework: CourseworkRecord[],
+): Map<string, string> {
   return new Map([
     ...getLowestSourceIds([...events, ...coursework]),
     ...getLowestSourceIds(events.filter((event) => event.fields.kind === 'class')),
@@ -62,12 +69,7 @@ export function mergeSnapshot(input: MergeInput): MergeResult {
   const sourceEvents = stored.events.filter((record) => record.sourceId === sourceId);
   const sourceCoursework = stored.coursework.filter((record) => record.sourceId === sourceId);
 
-  const courses = mergeCourses(stored.courses, snapshot.courses, {
-    ...source,
-    userId,
-    sourceId,
-    primarySourceIds: getPrimarySourceIds(stored),
-  });
+  const courseOwner = { ...source, userId, sourceId };
   const context: MergeContext = {
     userId,
     sourceId,
@@ -75,18 +77,26 @@ export function mergeSnapshot(input: MergeInput): MergeResult {
     nowMs,
     isComplete: snapshot.isComplete,
     isFirstImport: [...sourceEvents, ...sourceCoursework].every((record) => record.deleted),
-    courseIds: courses.courseIds,
+    courseIds: new Map(
+      snapshot.courses.map((course) => [course.externalId, deriveCourseId(course, courseOwner)]),
+    ),
   };
   const events = mergeEvents(sourceEvents, snapshot.events, context);
   const coursework = mergeCoursework(sourceCoursework, snapshot.coursework, context);
+  const eventChanges = events.flatMap((merge) => merge.change ?? []);
+  const courseworkChanges = coursework.flatMap((merge) => merge.change ?? []);
+  const primarySourceIds = getPrimarySourceIds(
+    [...stored.events, ...listCreatedRecords(eventChanges)],
+    [...stored.coursework, ...listCreatedRecords(courseworkChanges)],
+  );
 
   const hiddenCourseIds = new Set<string | null>(
     stored.courses.filter((course) => course.hidden).map((course) => course.id),
   );
   return {
-    courses: courses.changes,
-    events: events.flatMap((merge) => merge.change ?? []),
-    coursework: coursework.flatMap((merge) => merge.change ?? []),
+    courses: mergeCourses(stored.courses, snapshot.courses, { ...courseOwner, primarySourceIds }),
+    events: eventChanges,
+    coursework: courseworkChanges,
     announcements: [...events, ...coursework]
       .flatMap((merge) => merge.announcement ?? [])
       .filter((announcement) => !hiddenCourseIds.has(announcement.courseId)),

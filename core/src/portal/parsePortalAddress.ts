@@ -14,12 +14,13 @@ export type PortalAddressResult =
 
 const MAX_INPUT_LENGTH = 4000;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-/** Also with a missing colon or slash, or with spaces that a keyboard inserted. */
-const WEB_SCHEME = /\b(https?|webcals?)(?: ?: ?\/{1,3}|\/\/) ?/gi;
-const ANY_SCHEME = /\b[a-z][a-z\d+-]{1,20}:\/\/|^(?:mailto|javascript|data|tel|file):/i;
+/** Also repeated, or with a missing colon or slash, or with spaces; but not inside another URL. */
+const WEB_SCHEME = /(^|[^\w=/])(?:(https?|webcals?)(?: ?: ?\/{1,3}|\/\/) ?)+/i;
+const ANY_SCHEME = /(?:^|[^\w=/])[a-z][a-z\d+-]{1,20}:\/\/|^(?:mailto|javascript|data|tel|file):/i;
 /** A host with a top-level domain, or an IPv4 address, after an optional user name. */
 const HOST = /(?:[^\s@/]+@)?(?:(?:[\w\u00c0-\u1fff-]+\.)+[a-z\u00c0-\u1fff]{2,}|\d+(?:\.\d+){3})/i;
 const ADDRESS_END = /[\s<>"“”„‘’«»`]|\]\(/;
+const FEED_PATH_WITH_SPACES = /^[^\s/]+\/[^\n.?]+\.ics$/i;
 const OPENING_BRACKETS: Partial<Record<string, string>> = { ')': '(', ']': '[', '}': '{' };
 
 /** The first path segment below a Moodle root. */
@@ -44,8 +45,6 @@ function normalizeInput(input: string): string {
       .replaceAll('&amp;', '&')
       // Mail programs wrap a long link inside angle brackets (RFC 3986, appendix C).
       .replace(/<(?:http|webcal)[^<>]*>/gi, (link) => link.replace(/\s/g, ''))
-      .replace(WEB_SCHEME, (_, scheme: string) => (/^http$/i.test(scheme) ? 'http://' : 'https://'))
-      .replace(/https:\/\/(?=https?:\/\/)/g, '')
       .trim()
   );
 }
@@ -57,13 +56,20 @@ function joinHostLabels(text: string): string {
     : text;
 }
 
-/** The first address in `text`, with a scheme. */
+/** `text` starts with an address without its scheme. */
+function removeTrailingText(text: string): string {
+  if (FEED_PATH_WITH_SPACES.test(text)) return text;
+  const [address = ''] = text.split(ADDRESS_END);
+  return trimPunctuation(address);
+}
+
+/** The first address in `text`. One with a scheme takes precedence. */
 function findAddress(text: string): string | null {
-  const schemeIndex = text.search(/https?:\/\//);
-  const startIndex = schemeIndex === -1 ? text.search(HOST) : schemeIndex;
-  if (startIndex === -1) return null;
-  const [address = ''] = text.slice(startIndex).split(ADDRESS_END);
-  return `${schemeIndex === -1 ? 'https://' : ''}${trimPunctuation(address)}`;
+  const schemeMatch = WEB_SCHEME.exec(text);
+  const hostIndex = schemeMatch ? schemeMatch.index + schemeMatch[0].length : text.search(HOST);
+  if (hostIndex === -1) return null;
+  const scheme = schemeMatch?.[2]?.toLowerCase() === 'http' ? 'http' : 'https';
+  return `${scheme}://${removeTrailingText(text.slice(hostIndex))}`;
 }
 
 function getMoodleRoot(url: URL): string {
@@ -79,7 +85,7 @@ export function parsePortalAddress(input: string, kind: PortalAddressKind): Port
   if (input.length > MAX_INPUT_LENGTH) return { ok: false, error: 'invalid_address' };
   const text = joinHostLabels(normalizeInput(input));
   if (text === '') return { ok: false, error: 'empty' };
-  if (ANY_SCHEME.test(text) && !/https?:\/\//.test(text))
+  if (ANY_SCHEME.test(text) && !WEB_SCHEME.test(text))
     return { ok: false, error: 'unsupported_scheme' };
 
   const address = findAddress(text);

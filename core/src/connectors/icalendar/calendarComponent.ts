@@ -17,6 +17,9 @@ export interface CalendarComponent {
 
 type JCalProperty = [name: string, parameters: Record<string, string>, type: string, ...string[]];
 
+const PROPERTY_NAME = /^[\w-]+(?=[:;])/;
+const COMPONENT_BOUNDARY = /^(?:begin|end): ?(v[a-z]+|x-[\w-]+|standard|daylight)\s*$/i;
+
 const TEXT = { defaultType: 'text' };
 const TEXT_LIST = { defaultType: 'text', multiValue: ',' };
 
@@ -55,7 +58,7 @@ const DESIGN_SET = {
 
 function unfoldLines(text: string): string[] {
   const lines: string[] = [];
-  for (const line of text.trim().split(/[\r\n]+/)) {
+  for (const line of text.trim().split(/[\r\n]+\ufeff?/)) {
     const isContinuation = line.startsWith(' ') || line.startsWith('\t');
     lines.push(isContinuation ? (lines.pop() ?? '') + line.slice(1) : line);
   }
@@ -84,23 +87,17 @@ export function parseCalendars(text: string): CalendarComponent[] {
   const ancestors: CalendarComponent[] = [];
   let component = root;
   for (const line of unfoldLines(text)) {
-    const separatorIndex = line.search(/[:;]/);
-    if (separatorIndex === -1) continue;
-    const name = line.slice(0, separatorIndex).trim().toLowerCase();
+    const name = PROPERTY_NAME.exec(line)?.[0].toLowerCase() ?? '';
+    if (PROPERTY_NAMES.has(name)) addProperty(component, line);
+    const componentName = COMPONENT_BOUNDARY.exec(line)?.[1];
+    if (componentName === undefined) continue;
     if (name === 'begin') {
-      const child = createComponent(
-        line
-          .slice(separatorIndex + 1)
-          .trim()
-          .toLowerCase(),
-      );
+      const child = createComponent(componentName.toLowerCase());
       component.children.push(child);
       ancestors.push(component);
       component = child;
-    } else if (name === 'end') {
+    } else {
       component = ancestors.pop() ?? root;
-    } else if (PROPERTY_NAMES.has(name)) {
-      addProperty(component, line);
     }
   }
 

@@ -16,8 +16,9 @@ export interface CalendarZones {
 
 /** Looking up a name constructs an `Intl.DateTimeFormat`, which is slow on the phone. */
 const ZONE_LOOKUP_STEP_COUNT = 10_000;
-/** Excludes labels such as "(UTC+01:00) Berlin", which `getOffsetMs` reads as a fixed offset. */
-const ZONE_NAME = /^[\w/+:-]+$/;
+/** An IANA name or an offset. `getOffsetMs` would read "(UTC+01:00) Berlin" as a fixed offset. */
+const ZONE_NAME =
+  /^(?:[a-z]+(?:\/[a-z_-]+)*|[a-z]{3}\d[a-z]{3}|(?:Etc\/)?(?:GMT|UTC)?[+-][\d:]{1,5})$/i;
 /** As in "/mozilla.org/20070129_1/Europe/Vienna". */
 const VENDOR_PREFIX = /^\/(?:[^/]*\.[^/]*\/(?:(?:\d[^/]*|Tzfile)\/)?)?/;
 
