@@ -1,8 +1,19 @@
 import type { Institution, Portal } from '../model/institution';
+import { bannerConnector } from './banner/bannerConnector';
+import { canvasConnector } from './canvas/canvasConnector';
+import { icalendarConnector } from './icalendar/icalendarConnector';
+import { moodleConnector } from './moodle/moodleConnector';
+import { tissConnector } from './tiss/tissConnector';
 import type { Connector, SignInConnector } from './Connector';
 import type { RegistrationConnector } from './RegistrationConnector';
 
-const CONNECTORS = new Map<string, Connector>([]);
+const CONNECTORS = new Map<string, Connector>([
+  ['banner', bannerConnector],
+  ['canvas', canvasConnector],
+  ['icalendar', icalendarConnector],
+  ['moodle', moodleConnector],
+  ['tiss', tissConnector],
+]);
 
 /** Undefined for a kind that the institution list names and this version does not implement. */
 export function findConnector(portalKind: string): Connector | undefined {
