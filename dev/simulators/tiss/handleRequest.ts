@@ -42,7 +42,7 @@ const PAGES = new Map<string, CreatePage>([
   [REGISTER_PATH, ({ state }) => createErrorRedirect(state.settings)],
 ]);
 
-export interface TissBackend {
+interface TissBackend {
   state: TissState;
   /** By `TISS_AUTH` value. */
   sessions: Map<string, Session>;

@@ -41,3 +41,13 @@ it('counts the hidden dialog button as a deregistration', async () => {
 
   expect(simulator.getDeregistrationCount()).toBe(1);
 });
+
+it.each([
+  [{ sessionLifetimeMs: -Infinity }, 'session_expired'],
+  [{ maxRequestsPerSecond: 0 }, 'unreachable'],
+])('applies the setting %o', async (settings, failure) => {
+  const { simulator, context } = await startTissTest();
+  Object.assign(simulator.settings, settings);
+
+  await expect(fetchOption(context, TISS_DEMO_TARGETS.group)).rejects.toMatchObject({ failure });
+});

@@ -24,7 +24,7 @@ export interface ExamSlot extends TimeRange {
   username: string | null;
 }
 
-export type EnrolmentStatus = 'registered' | 'pre_registered' | 'waiting_list';
+type EnrolmentStatus = 'registered' | 'pre_registered' | 'waiting_list';
 
 export interface Target {
   kind: JobKind;

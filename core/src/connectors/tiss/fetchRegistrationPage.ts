@@ -21,7 +21,7 @@ const FORMS: Record<JobKind, Omit<FacesForm, 'viewState'>> = {
 };
 const EXPAND_LINK_ID = 'examDateListForm:loadAllExamsLink';
 
-export interface RegistrationPage {
+interface RegistrationPage {
   key: PageKey;
   course: CatalogueCourse;
   form: FacesForm;

@@ -19,7 +19,7 @@ const STATUS_PATTERNS = [
   ['closed', /^(?:anmeldung vorbei|application over)/i],
 ] as const;
 
-export interface OptionStatus {
+interface OptionStatus {
   kind: (typeof STATUS_PATTERNS)[number][0] | 'other';
   text: string;
 }

@@ -7,7 +7,7 @@ import { getOwnText, getText, sliceBefore, sliceFromElement } from './html';
 
 const CANCELLED_PATTERN = /^(?:abgesagt|cancell?ed)$/i;
 
-export interface PageHeader {
+interface PageHeader {
   course: CatalogueCourse;
   isCancelled: boolean;
 }

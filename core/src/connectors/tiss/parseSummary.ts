@@ -14,7 +14,7 @@ const FORMAT_BY_COURSE_TYPE: Record<string, EventFields['format']> = {
   PS: 'seminar',
 };
 
-export interface Summary extends Pick<EventFields, 'kind' | 'format' | 'title' | 'subtitle'> {
+interface Summary extends Pick<EventFields, 'kind' | 'format' | 'title' | 'subtitle'> {
   /** Null for an entry without a course, such as a holiday. */
   code: string | null;
 }
