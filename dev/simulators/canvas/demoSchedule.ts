@@ -1,5 +1,5 @@
 import { DEMO_COURSES } from '../banner/demoCourses';
-import { repeatWeekly, type DemoSchedule } from '../moodle/platform/content';
+import { repeatWeekly, type DemoSchedule } from '../learningPlatform/content';
 
 const [GEOLOGY, CALCULUS, COMPUTING, WRITING, PSYCHOLOGY] = DEMO_COURSES;
 /** Above `Number.MAX_SAFE_INTEGER`, as the id of a course on another shard is. */

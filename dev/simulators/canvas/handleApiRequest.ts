@@ -1,7 +1,7 @@
 import { WEEK_MS } from '@belfry/core/time/durations';
 
 import { createJsonResponse, type SimulatorRequest, type SimulatorResponse } from '../http';
-import type { PlatformState } from '../moodle/platform/state';
+import type { PlatformState } from '../learningPlatform/state';
 import { createApiResponse, createPageResponse, FORBIDDEN_RESPONSE } from './apiResponses';
 import {
   getContextCode,

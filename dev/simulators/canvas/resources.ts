@@ -1,7 +1,7 @@
 import { getDayRange, getLocalDate } from '@belfry/core/time/localDate';
 
-import type { PlatformEvent } from '../moodle/platform/content';
-import { hasSubmitted, type PlatformActivity, type PlatformState } from '../moodle/platform/state';
+import type { PlatformEvent } from '../learningPlatform/content';
+import { hasSubmitted, type PlatformActivity, type PlatformState } from '../learningPlatform/state';
 
 // An id is a bigint here; the request's `Accept` header selects its JSON type.
 export const USER_ID = 4711n;

@@ -1,18 +1,18 @@
 import { DAY_MS } from '@belfry/core/time/durations';
 
 import { createRedirect, type SimulatorRequest, type SimulatorResponse } from '../http';
-import { resolveSchedule } from '../moodle/platform/content';
+import { resolveSchedule } from '../learningPlatform/content';
 import {
   renderActivityPage,
   renderDashboard,
   renderMaintenancePage,
   renderNotFoundPage,
-} from '../moodle/platform/pages';
+} from '../learningPlatform/pages';
 import {
   formatSessionCookie,
   handleLoginRequest,
   redirectToLogin,
-} from '../moodle/platform/signIn';
+} from '../learningPlatform/signIn';
 import {
   createPlatformControls,
   createPlatformState,
@@ -20,7 +20,7 @@ import {
   findActiveSession,
   hasSubmitted,
   type PlatformControls,
-} from '../moodle/platform/state';
+} from '../learningPlatform/state';
 import type { PortalSimulator, PortalSimulatorOptions } from '../PortalSimulator';
 import { startSimulatorServer } from '../simulatorServer';
 import { addHeaders, UNAUTHENTICATED_RESPONSE } from './apiResponses';

@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS } from '@belfry/core/time/durations';
 import { escapeUTF8 } from 'entities';
 
+import { hasSubmitted, type PlatformActivity } from '../learningPlatform/state';
 import { getMonthView } from './getMonthView';
-import { hasSubmitted, type PlatformActivity } from './platform/state';
 import { getActivityPath, getModuleName, toSeconds, type FunctionCall } from './site';
 
 const USER_ID = 3;

@@ -1,5 +1,5 @@
 import { DEMO_COURSES } from '../demoCourses';
-import { repeatWeekly, type DemoSchedule } from './platform/content';
+import { repeatWeekly, type DemoSchedule } from '../learningPlatform/content';
 
 const [ALGEBRA, ALGORITHMS, DATABASES, STATISTICS, SYSTEMS, ETHICS] = DEMO_COURSES;
 /** Course 1 is the site itself. */

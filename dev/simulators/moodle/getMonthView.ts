@@ -1,7 +1,7 @@
 import { getDayRange, toLocalDate } from '@belfry/core/time/localDate';
 import { escapeUTF8 } from 'entities';
 
-import { hasSubmitted } from './platform/state';
+import { hasSubmitted } from '../learningPlatform/state';
 import { getActivityPath, getModuleName, toSeconds, type FunctionCall } from './site';
 
 const ACTIVITY_EVENT_ID_OFFSET = 5000;

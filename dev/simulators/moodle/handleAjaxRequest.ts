@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { createJsonResponse, type SimulatorRequest, type SimulatorResponse } from '../http';
+import type { PlatformSession } from '../learningPlatform/state';
 import { AJAX_FUNCTIONS } from './ajaxFunctions';
-import type { PlatformSession } from './platform/state';
 import { getSesskey, type FunctionCall, type MoodleState } from './site';
 
 const batchSchema = z.array(

@@ -1,6 +1,10 @@
 import { createHtmlResponse, renderPage, type SimulatorResponse } from '../http';
-import { renderActivityPage, renderDashboard, renderNotFoundPage } from './platform/pages';
-import { hasSubmitted, type PlatformActivity, type PlatformSession } from './platform/state';
+import { renderActivityPage, renderDashboard, renderNotFoundPage } from '../learningPlatform/pages';
+import {
+  hasSubmitted,
+  type PlatformActivity,
+  type PlatformSession,
+} from '../learningPlatform/state';
 import { getActivityPath, getSesskey, toSeconds, type MoodleState } from './site';
 
 function renderPreferences(

@@ -1,5 +1,5 @@
 import type { SimulatorRequest } from '../http';
-import type { PlatformActivity, PlatformSession, PlatformState } from './platform/state';
+import type { PlatformActivity, PlatformSession, PlatformState } from '../learningPlatform/state';
 
 export interface MoodleState extends PlatformState {
   startedAt: number;

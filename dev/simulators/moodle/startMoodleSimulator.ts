@@ -7,20 +7,20 @@ import {
   type SimulatorRequest,
   type SimulatorResponse,
 } from '../http';
-import type { PortalSimulator, PortalSimulatorOptions } from '../PortalSimulator';
-import { startSimulatorServer } from '../simulatorServer';
-import { DEMO_SCHEDULE } from './demoSchedule';
-import { handleAjaxRequest } from './handleAjaxRequest';
-import { resolveSchedule } from './platform/content';
-import { renderMaintenancePage } from './platform/pages';
-import { handleLoginRequest, redirectToLogin } from './platform/signIn';
+import { resolveSchedule } from '../learningPlatform/content';
+import { renderMaintenancePage } from '../learningPlatform/pages';
+import { handleLoginRequest, redirectToLogin } from '../learningPlatform/signIn';
 import {
   createPlatformControls,
   createPlatformState,
   createSession,
   findActiveSession,
   type PlatformControls,
-} from './platform/state';
+} from '../learningPlatform/state';
+import type { PortalSimulator, PortalSimulatorOptions } from '../PortalSimulator';
+import { startSimulatorServer } from '../simulatorServer';
+import { DEMO_SCHEDULE } from './demoSchedule';
+import { handleAjaxRequest } from './handleAjaxRequest';
 import { renderMoodlePage } from './renderMoodlePage';
 import type { MoodleState } from './site';
 

@@ -1,6 +1,6 @@
 import { escapeUTF8 } from 'entities';
 
-import { createHtmlResponse, renderPage, type SimulatorResponse } from '../../http';
+import { createHtmlResponse, renderPage, type SimulatorResponse } from '../http';
 import { hasSubmitted, type PlatformActivity, type PlatformState } from './state';
 
 function formatDeadline({ dueAt }: PlatformActivity, timeZone: string): string {

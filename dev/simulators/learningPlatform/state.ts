@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PortalSimulator } from '../../PortalSimulator';
+import type { PortalSimulator } from '../PortalSimulator';
 import type { ActivityInput, PlatformContent, PlatformCourse } from './content';
 
 export interface PlatformActivity extends ActivityInput {

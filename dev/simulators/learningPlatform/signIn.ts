@@ -1,5 +1,5 @@
-import { createRedirect, type SimulatorRequest, type SimulatorResponse } from '../../http';
-import type { IdentityProvider } from '../../identityProvider';
+import { createRedirect, type SimulatorRequest, type SimulatorResponse } from '../http';
+import type { IdentityProvider } from '../identityProvider';
 import { createSession, type PlatformState } from './state';
 
 export function formatSessionCookie(name: string, token: string): string {
