@@ -1,23 +1,15 @@
 import type { EventFields } from '../model/event';
-
-type EventCategory = Pick<EventFields, 'kind' | 'format'>;
-
-const OTHER_CATEGORY: EventCategory = { kind: 'other', format: null };
-
-/** The first matching pattern applies. */
-const CATEGORY_PATTERNS: [RegExp, EventCategory][] = [
-  [/\b(review|registration)\b|einsicht|anmeldung|vorbereitung/i, OTHER_CATEGORY],
-  [/\b(exam|midterm)\b|(prüfung|klausur)\b/i, { kind: 'exam', format: null }],
-  [/\b(lecture|vorlesung)\b/i, { kind: 'class', format: 'lecture' }],
-  [/\b(lab|praktikum)\b/i, { kind: 'class', format: 'lab' }],
-  [/\bseminar\b/i, { kind: 'class', format: 'seminar' }],
-  [/\b(tutorial|tutorium|recitation)\b|übung\b/i, { kind: 'class', format: 'tutorial' }],
-];
+import { findFormat, isExamText } from './icalendar/activityWords';
 
 /** Moodle and Canvas have no event type for a class or an exam, so only `title` can name one. */
-export function classifyCourseEvent(title: string, courseExternalId: string | null): EventCategory {
-  if (courseExternalId === null) return OTHER_CATEGORY;
-  return CATEGORY_PATTERNS.find(([pattern]) => pattern.test(title))?.[1] ?? OTHER_CATEGORY;
+export function classifyCourseEvent(
+  title: string,
+  courseExternalId: string | null,
+): Pick<EventFields, 'kind' | 'format'> {
+  if (courseExternalId === null) return { kind: 'other', format: null };
+  if (isExamText(title)) return { kind: 'exam', format: null };
+  const format = findFormat(title);
+  return { kind: format === null ? 'other' : 'class', format };
 }
 
 /** A portal lists an event once for each of its days or calendars. */

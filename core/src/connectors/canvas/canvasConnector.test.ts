@@ -213,3 +213,24 @@ describe('failures', () => {
     await expect(snapshot).rejects.toMatchObject({ failure: 'session_expired' });
   });
 });
+
+describe('sign-in', () => {
+  const portal = { kind: 'canvas', baseUrl: BASE_URL };
+
+  it.each([
+    ['https://canvas.example.edu/?login_success=1', true],
+    ['https://canvas.example.edu/login/saml', false],
+    ['https://canvas.example.edu.example.org/', false],
+  ])('isLandingUrl of %s is %s', (url, expected) => {
+    expect(canvasConnector.signIn.isLandingUrl(portal, url)).toBe(expected);
+  });
+
+  it("starts at the institution's authentication provider", () => {
+    const entryUrl = canvasConnector.signIn.getEntryUrl({
+      ...portal,
+      options: { authenticationProvider: 'saml' },
+    });
+
+    expect(entryUrl).toBe('https://canvas.example.edu/login?authentication_provider=saml');
+  });
+});

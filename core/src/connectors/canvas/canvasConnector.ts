@@ -15,10 +15,11 @@ import { courseSchema, type CanvasCourse } from './schemas';
 /** Canvas's default. A site can change it, and no API reports the value. */
 const ESTIMATED_IDLE_TIMEOUT_MS = DAY_MS;
 
+/** `/login` does not forward a user who chose "Stay signed in"; the dashboard needs no form. */
 function getEntryUrl({ baseUrl, options }: Portal): string {
   const provider = options?.authenticationProvider;
-  const search = provider ? `?authentication_provider=${encodeURIComponent(provider)}` : '';
-  return `${baseUrl}/login${search}`;
+  if (provider === undefined) return `${baseUrl}/`;
+  return `${baseUrl}/login?authentication_provider=${encodeURIComponent(provider)}`;
 }
 
 /** The assignments of a course that the user teaches or observes are not the user's work. */

@@ -27,7 +27,7 @@ const batchResponseSchema = z.union([z.array(ajaxResultSchema).min(1), exception
 /** The error codes that fail every call of a session. */
 const SESSION_FAILURES: Record<string, PortalFailure> = {
   servicerequireslogin: 'session_expired',
-  sitepolicynotagreed: 'unrecognized',
+  sitepolicynotagreed: 'action_required',
   invalidsesskey: 'unrecognized',
   missingparam: 'unrecognized',
 };

@@ -25,6 +25,6 @@ export async function sendMoodleRequest(
   assertPortalAvailable(response);
   const target = response.redirectUrl && classifyUrl(portal, response.redirectUrl);
   if (target === 'signIn') throw new PortalError('session_expired', 'Redirected to sign-in');
-  if (target === 'policy') throw new PortalError('unrecognized', 'Redirected to site policy');
+  if (target === 'policy') throw new PortalError('action_required', 'Redirected to site policy');
   return response;
 }
