@@ -94,3 +94,14 @@ it('restores removed coursework with its tick', () => {
 
   expect(store.coursework).toMatchObject([{ deleted: false, done: true }]);
 });
+
+it.each([
+  ['keeps', 'outside', Date.parse('2026-01-15'), Date.parse('2026-01-15')],
+  ['clears', 'inside', LATER_DUE_AT, null],
+])('%s a deadline %s the range that the source no longer states', (_, __, dueAt, expected) => {
+  const store = createStore({ coursework: [{ ...ASSIGNMENT, dueAt }] });
+
+  store.importSnapshot({ coursework: [{ ...ASSIGNMENT, dueAt: null }] });
+
+  expect(store.coursework[0].fields.dueAt).toBe(expected);
+});

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { CourseworkChange, CourseworkFields, CourseworkRecord } from '../model/coursework';
+import type { TimeRange } from '../model/primitives';
 import type { RecordPatch } from '../model/recordPatch';
 import { deriveRecordId } from '../model/syncedRecord';
 import { limitUrl, normalizeExternalIds, truncateText } from './fieldLimits';
@@ -14,16 +15,30 @@ import {
 import { overlapsRange } from './overlapsRange';
 import type { ImportedCoursework } from './snapshot';
 
+function isInRange(dueAt: number, range: TimeRange): boolean {
+  return overlapsRange({ startsAt: dueAt, endsAt: dueAt }, range);
+}
+
+/** Moodle reports a deadline outside `range` as no deadline. */
+function resolveDueAt(
+  dueAt: number | null,
+  storedDueAt: number | null,
+  range: TimeRange,
+): number | null {
+  if (dueAt !== null || storedDueAt === null) return dueAt;
+  return isInRange(storedDueAt, range) ? null : storedDueAt;
+}
+
 function toCourseworkFields(
   item: ImportedCoursework,
-  storedCourseId: string | null,
+  storedFields: CourseworkFields | null,
   context: MergeContext,
 ): CourseworkFields {
   return {
-    courseId: resolveCourseId(item.courseExternalId, storedCourseId, context),
+    courseId: resolveCourseId(item.courseExternalId, storedFields?.courseId, context),
     kind: item.kind,
     title: truncateText(item.title),
-    dueAt: item.dueAt,
+    dueAt: resolveDueAt(item.dueAt, storedFields?.dueAt ?? null, context.range),
     sourceUrl: limitUrl(item.sourceUrl),
   };
 }
@@ -87,7 +102,7 @@ function updateCoursework(
   item: ImportedCoursework,
   context: MergeContext,
 ): RecordMerge<CourseworkRecord> {
-  const fields = toCourseworkFields(item, record.fields.courseId, context);
+  const fields = toCourseworkFields(item, record.fields, context);
   const previousDueAt = record.deleted ? null : record.fields.dueAt;
   const change = detectDeadlineChange(previousDueAt, fields.dueAt, context);
   const patch: RecordPatch<CourseworkRecord> = {
@@ -107,7 +122,7 @@ function canRemoveCoursework(record: CourseworkRecord, context: MergeContext): b
   if (!context.isComplete || record.deleted) return false;
   const { dueAt } = record.fields;
   if (dueAt === null) return true;
-  return dueAt > context.nowMs && overlapsRange({ startsAt: dueAt, endsAt: dueAt }, context.range);
+  return dueAt > context.nowMs && isInRange(dueAt, context.range);
 }
 
 /** `records` are those of `context.sourceId`, including tombstones. */

@@ -1,3 +1,5 @@
+import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
+
 import type { TimeRange } from '../../model/primitives';
 import { getOffsetMs } from '../../time/wallTime';
 import { getChildren, getText, type CalendarComponent } from './calendarComponent';
@@ -14,6 +16,8 @@ export interface CalendarZones {
   resolveZone: (tzid: string) => FeedZone;
 }
 
+/** The CLDR territory that marks the default IANA zone of a Windows zone. */
+const DEFAULT_TERRITORY = '001';
 /** Looking up a name constructs an `Intl.DateTimeFormat`, which is slow on the phone. */
 const ZONE_LOOKUP_STEP_COUNT = 10_000;
 /** An IANA name or an offset. `getOffsetMs` would read "(UTC+01:00) Berlin" as a fixed offset. */
@@ -24,7 +28,11 @@ const VENDOR_PREFIX = /^\/(?:[^/]*\.[^/]*\/(?:(?:\d[^/]*|Tzfile)\/)?)?/;
 
 function findNamedZone(tzid: string, range: TimeRange): FeedZone | undefined {
   if (/^(?:UTC|Z)$/i.test(tzid)) return UTC_ZONE;
-  const name = tzid.replace(VENDOR_PREFIX, '');
+  const windowsZone = WINDOWS_TO_IANA_MAP.find(
+    ({ windowsName, territory }) =>
+      territory === DEFAULT_TERRITORY && windowsName.toLowerCase() === tzid.toLowerCase(),
+  );
+  const name = windowsZone?.iana[0] ?? tzid.replace(VENDOR_PREFIX, '');
   const isKnown = ZONE_NAME.test(name) && !Number.isNaN(getOffsetMs(range.startsAt, name));
   return isKnown ? createNamedZone(name) : undefined;
 }

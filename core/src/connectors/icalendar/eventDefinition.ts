@@ -28,10 +28,14 @@ export interface EventDefinition {
 /** TISS starts each UID with the time of the download. Other producers' timestamps are stable. */
 const TISS_UID_PREFIX = /^\d{8}T\d{6}Z-/;
 
+export function isTissProduct(productId: string | null): boolean {
+  return /\btiss\b/i.test(productId ?? '');
+}
+
 function readUid(event: CalendarComponent, calendar: CalendarComponent): string | null {
   const uid = getText(event, 'uid');
   if (uid === null || !TISS_UID_PREFIX.test(uid)) return uid;
-  const isTiss = /@tiss\./i.test(uid) || /\btiss\b/i.test(getText(calendar, 'prodid') ?? '');
+  const isTiss = /@tiss\./i.test(uid) || isTissProduct(getText(calendar, 'prodid'));
   return isTiss ? uid.replace(TISS_UID_PREFIX, '') : uid;
 }
 

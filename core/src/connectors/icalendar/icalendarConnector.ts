@@ -14,6 +14,6 @@ export const icalendarConnector: Connector = {
       throw new PortalError('session_expired', 'sessionValues has no feedUrl');
     }
     const feed = await downloadCalendarFeed(client, feedUrl, { timeZone, range, redirect: 'any' });
-    return createFeedSnapshot(feed);
+    return createFeedSnapshot(feed, timeZone);
   },
 };

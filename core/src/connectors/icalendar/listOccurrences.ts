@@ -67,6 +67,24 @@ function applyFutureOverride(
   };
 }
 
+/** Pairs each EXDATE or RECURRENCE-ID in `references` with the periods that it refers to. */
+function resolveReferences(
+  references: ZonedTime[],
+  { schedule, periods }: Series,
+  range: TimeRange,
+  spendSteps: SpendSteps,
+): [ZonedTime, Period][] {
+  if (references.length === 0) return [];
+  const findPeriods = createPeriodLookup(periods, schedule);
+  return references
+    .filter((start) => isNearRange({ start, duration: schedule.duration }, range))
+    .flatMap((reference) => {
+      const referencedPeriods = findPeriods(reference);
+      spendSteps(referencedPeriods.length);
+      return referencedPeriods.map((period): [ZonedTime, Period] => [reference, period]);
+    });
+}
+
 function resolveGroup(
   { seriesList, overrides }: UidGroup,
   range: TimeRange,
@@ -78,22 +96,14 @@ function resolveGroup(
   const recurrenceIds = overrides.map((override) => override.recurrenceId);
   const originalStarts = new Map<ZonedTime, ZonedTime>();
 
-  const regularOccurrences = seriesList.flatMap(({ schedule, periods, details }) => {
+  const regularOccurrences = seriesList.flatMap((series) => {
+    const { schedule, periods, details } = series;
     spendSteps(overrides.length + periods.length * futureOverrides.length);
-    const references = [...schedule.exclusions, ...recurrenceIds].filter((start) =>
-      isNearRange({ start, duration: schedule.duration }, range),
-    );
     const remainingPeriods = new Set(periods);
-    if (references.length > 0) {
-      const findPeriods = createPeriodLookup(periods, schedule);
-      for (const reference of references) {
-        const referencedPeriods = findPeriods(reference);
-        spendSteps(referencedPeriods.length);
-        for (const period of referencedPeriods) {
-          remainingPeriods.delete(period);
-          originalStarts.set(reference, period.start);
-        }
-      }
+    const references = [...schedule.exclusions, ...recurrenceIds];
+    for (const [reference, period] of resolveReferences(references, series, range, spendSteps)) {
+      remainingPeriods.delete(period);
+      originalStarts.set(reference, period.start);
     }
     const isRecurring = schedule.rules.length + schedule.additions.length > 0;
     return [...remainingPeriods].map((period) =>

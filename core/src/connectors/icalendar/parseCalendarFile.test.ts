@@ -156,7 +156,8 @@ describe('Moodle', () => {
     ['Unit 1 is due', 'assignment'],
     ['Unit 1 ist fällig.', 'assignment'],
     ['Unit 1 closes', 'quiz'],
-  ])('turns "%s" into coursework', (summary, kind) => {
+    ['Unit\u00a01  closes\0', 'quiz'],
+  ])('turns %j into coursework', (summary, kind) => {
     expect(parseMoodleEvent(summary)).toMatchObject({
       courses: [{ code: 'HIS 210' }],
       events: [],

@@ -4,5 +4,5 @@ import { readCalendarFeed, type FeedOptions } from './downloadCalendarFeed';
 
 /** The snapshot of a picked .ics file. Throws a `PortalError` for a file that is refused. */
 export function parseCalendarFile(text: string, options: FeedOptions): PortalSnapshot {
-  return createFeedSnapshot(readCalendarFeed(text, options));
+  return createFeedSnapshot(readCalendarFeed(text, options), options.timeZone);
 }

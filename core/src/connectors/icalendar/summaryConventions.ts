@@ -25,16 +25,6 @@ const TIME_EDIT_LABELS = {
   name: /(?:course name|kursnamn|emnenavn|\bcourse|\bkurs): ?(.+?)(?:,|\. [^.,:]+:|$)/i,
 };
 
-/** "184.686 VU Databases", then " - Group 4" or " (Exam) - Test 1". */
-function parseTissSummary(summary: string, categories: string[]): SummaryParts | null {
-  const [, code, activity, text] = /^(\d{3}\.\w{3}) ([A-Z]{2}) (.+)$/.exec(summary) ?? [];
-  if (text === undefined) return null;
-  if (categories.includes('COURSE')) return { code, activity, name: text };
-  const [, name = text, group] =
-    /^(.+) \((?:Prüfung|Exam)\)(?: - (.+))?$/.exec(text) ?? /^(.+) - (.+)$/.exec(text) ?? [];
-  return { code, activity, name, group };
-}
-
 /** "Databases (IN0008) VO, Standardgruppe" */
 const parseCampusOnlineSummary: Convention = (summary) => {
   const [, text, activity, group] =
@@ -85,11 +75,10 @@ function parseFreeSummary(summary: string): SummaryParts {
 }
 
 export function parseSummary(event: FeedEvent, productId: string | null): SummaryParts {
-  const summary = truncateText(event.title).replace(/\s+/g, ' ');
+  const summary = truncateText(event.title);
   const acornParts = parseAcornSummary(summary);
   const parts =
     acornParts ??
-    parseTissSummary(summary, event.categories) ??
     parseCampusOnlineSummary(summary) ??
     parseUsosSummary(summary) ??
     parseTimeEditSummary(summary) ??
