@@ -51,6 +51,15 @@ it('does not announce a change of a past event', () => {
   );
 });
 
+it('hides a new date of a hidden series', () => {
+  const store = createStore({ events: [PAST_EVENT, EVENT] });
+  for (const record of store.events) record.hidden = true;
+
+  store.importSnapshot({ events: [PAST_EVENT, EVENT, createEvent('e2', '2027-03-22T09:00Z')] });
+
+  expect(store.events.map((record) => record.hidden)).toEqual([true, true, true]);
+});
+
 describe('an event that disappears', () => {
   it('is shown as cancelled', () => {
     const store = createStore({ events: [EVENT] });

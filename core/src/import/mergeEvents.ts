@@ -4,6 +4,7 @@ import type { EventChange, EventFields, EventRecord } from '../model/event';
 import type { RecordPatch } from '../model/recordPatch';
 import { deriveRecordId } from '../model/syncedRecord';
 import { normalizeExternalIds, truncateNullableText, truncateText } from './fieldLimits';
+import { groupBy } from './groupBy';
 import { canRemoveEvent, matchEventsByContent } from './matchEvents';
 import { createUpdate, resolveCourseId, type MergeContext, type RecordMerge } from './mergeContext';
 import type { ImportedEvent } from './snapshot';
@@ -49,7 +50,20 @@ function classifyChange(
   return previous.cancelled ? 'reinstated' : null;
 }
 
-function createEvent(event: SourceEvent, context: MergeContext): RecordMerge<EventRecord> {
+/** A series with one record is excluded: the student may have hidden only that date. */
+function getHiddenSeriesIds(records: EventRecord[]): Set<string | null> {
+  const hiddenSeries = [...groupBy(records, (record) => record.seriesId)].filter(
+    ([seriesId, series]) =>
+      seriesId !== null && series.length > 1 && series.every((record) => record.hidden),
+  );
+  return new Set(hiddenSeries.map(([seriesId]) => seriesId));
+}
+
+function createEvent(
+  event: SourceEvent,
+  hidden: boolean,
+  context: MergeContext,
+): RecordMerge<EventRecord> {
   const { userId, sourceId } = context;
   const record: EventRecord = {
     id: deriveRecordId(userId, sourceId, event.externalId),
@@ -59,7 +73,7 @@ function createEvent(event: SourceEvent, context: MergeContext): RecordMerge<Eve
     sourceId,
     overrides: {},
     change: null,
-    hidden: false,
+    hidden,
     ...event,
   };
   return { change: { kind: 'create', record } };
@@ -122,9 +136,12 @@ export function mergeEvents(
     context,
   );
 
+  const hiddenSeriesIds = getHiddenSeriesIds(records);
   const upserts = events.map((event) => {
     const record = recordsByExternalId.get(event.externalId) ?? matches.get(event);
-    return record ? updateEvent(record, event, context.nowMs) : createEvent(event, context);
+    return record
+      ? updateEvent(record, event, context.nowMs)
+      : createEvent(event, hiddenSeriesIds.has(event.seriesId), context);
   });
   const cancellations = unmatchedRecords
     .filter((record) => canRemoveEvent(record, context))

@@ -16,6 +16,8 @@ export interface CalendarZones {
   resolveZone: (tzid: string) => FeedZone;
 }
 
+type FindZone = (tzid: string) => FeedZone | undefined;
+
 /** The CLDR territory that marks the default IANA zone of a Windows zone. */
 const DEFAULT_TERRITORY = '001';
 /** Looking up a name constructs an `Intl.DateTimeFormat`, which is slow on the phone. */
@@ -37,33 +39,41 @@ function findNamedZone(tzid: string, range: TimeRange): FeedZone | undefined {
   return isKnown ? createNamedZone(name) : undefined;
 }
 
-/** A known name takes precedence over its VTIMEZONE, whose rules can be outdated or incomplete. */
-export function createCalendarZones(
-  calendar: CalendarComponent,
-  { timeZone, range, spendSteps }: { timeZone: string; range: TimeRange; spendSteps: SpendSteps },
-): CalendarZones {
-  const definitions = new Map(
-    getChildren(calendar, 'vtimezone').map((definition) => [
-      getText(definition, 'tzid'),
-      definition,
-    ]),
-  );
+function memoizeLookup(findZone: FindZone): FindZone {
   const zonesById = new Map<string, FeedZone | undefined>();
-
-  function findZone(tzid: string): FeedZone | undefined {
-    if (!zonesById.has(tzid)) {
-      if (tzid !== timeZone) spendSteps(ZONE_LOOKUP_STEP_COUNT);
-      const definition = definitions.get(tzid);
-      const zone =
-        findNamedZone(tzid, range) ??
-        (definition && createDefinedZone(definition, range, spendSteps));
-      zonesById.set(tzid, zone);
-    }
+  return (tzid) => {
+    if (!zonesById.has(tzid)) zonesById.set(tzid, findZone(tzid));
     return zonesById.get(tzid);
-  }
+  };
+}
 
+/**
+ * Returns the function that reads the zones of each VCALENDAR in one feed. A known name takes
+ * precedence over its VTIMEZONE, whose rules can be outdated or incomplete.
+ */
+export function createZoneReader(
+  timeZone: string,
+  range: TimeRange,
+  spendSteps: SpendSteps,
+): (calendar: CalendarComponent) => CalendarZones {
   const dateZone = createNamedZone(timeZone);
-  const calendarTzid = getText(calendar, 'x-wr-timezone');
-  const floatingZone = (calendarTzid === null ? undefined : findZone(calendarTzid)) ?? dateZone;
-  return { dateZone, floatingZone, resolveZone: (tzid) => findZone(tzid.trim()) ?? floatingZone };
+  const findKnownZone = memoizeLookup((tzid) => {
+    spendSteps(ZONE_LOOKUP_STEP_COUNT);
+    return findNamedZone(tzid, range);
+  });
+
+  return (calendar) => {
+    const definitions = new Map(
+      getChildren(calendar, 'vtimezone').map((child) => [getText(child, 'tzid'), child]),
+    );
+    const findZone = memoizeLookup((tzid) => {
+      const definition = definitions.get(tzid);
+      return (
+        findKnownZone(tzid) ?? (definition && createDefinedZone(definition, range, spendSteps))
+      );
+    });
+    const calendarTzid = getText(calendar, 'x-wr-timezone');
+    const floatingZone = (calendarTzid === null ? undefined : findZone(calendarTzid)) ?? dateZone;
+    return { dateZone, floatingZone, resolveZone: (tzid) => findZone(tzid.trim()) ?? floatingZone };
+  };
 }

@@ -113,6 +113,14 @@ it.each([
   expect(parseEvents(renderEvent(START, line))).toMatchObject([expected]);
 });
 
+it('reads a feed that wraps each event in its own VCALENDAR', () => {
+  const calendars = Array.from({ length: 200 }, (_, index) =>
+    renderFeed(renderEvent(`UID:${index}`, 'DTSTART;TZID=Europe/Berlin:20270301T090000')),
+  );
+
+  expect(parseCalendarFeed(calendars.join('\r\n'), PARSE_OPTIONS).events).toHaveLength(200);
+});
+
 describe('damaged feeds', () => {
   it.each([
     ['DTSTART:20270230T090000Z'],

@@ -1,7 +1,7 @@
 import { MAX_FEED_BYTES } from '../../model/limits';
 import type { TimeRange } from '../../model/primitives';
 import { getChildren, getText, parseCalendars } from './calendarComponent';
-import { createCalendarZones } from './calendarZones';
+import { createZoneReader } from './calendarZones';
 import { readEventDefinition } from './eventDefinition';
 import { FeedParseError, type FeedError } from './FeedParseError';
 import { listOccurrences } from './listOccurrences';
@@ -24,8 +24,9 @@ function readFeed(text: string, timeZone: string, range: TimeRange): CalendarFee
   }
   const calendars = parseCalendars(text);
   const spendSteps = createStepBudget();
+  const readZones = createZoneReader(timeZone, range, spendSteps);
   const entries = calendars.flatMap((calendar) => {
-    const zones = createCalendarZones(calendar, { timeZone, range, spendSteps });
+    const zones = readZones(calendar);
     return getChildren(calendar, 'vevent').map((event) =>
       readEventDefinition(event, calendar, zones),
     );
