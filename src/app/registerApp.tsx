@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import type { Services } from '../services/Services';
+import { App } from './App';
+
+export function registerApp(services: Services): void {
+  registerRootComponent(() => <App services={services} />);
+}

@@ -1,0 +1,92 @@
+import type { Language, TimeRange } from '@belfry/core/model/primitives';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@belfry/core/time/durations';
+import { countDaysBetween, getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
+import { toWallTimeMs } from '@belfry/core/time/wallTime';
+import { UTCDate } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import type { TFunction } from 'i18next';
+
+import type { DeviceLocale } from '../services/device';
+import { getDatePatterns, type DateStyle } from './datePatterns';
+
+const DATE_LOCALES = { en: enUS, de };
+
+/** Formats instants in one time zone and language, with the phone's clock and week conventions. */
+export interface Formatter {
+  language: Language;
+  timeZone: string;
+  deviceLocale: DeviceLocale;
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** "Today", "Tomorrow", "Yesterday", or "Fri 15 Jan"; with the year when it is far away. */
+  formatRelativeDay: (epochMs: number, nowMs: number) => string;
+  formatTime: (epochMs: number) => string;
+  formatTimeWithSeconds: (epochMs: number) => string;
+  formatWallTime: (wallTimeMs: number) => string;
+  formatTimeRange: (range: TimeRange) => string;
+  /** "45 min" or "1 h 15 min", rounded up to a minute. */
+  formatDuration: (durationMs: number) => string;
+  /** "just now" or "5 min ago". */
+  formatAge: (epochMs: number, nowMs: number) => string;
+  /** "Vienna time". */
+  formatZoneName: () => string;
+}
+
+export function createFormatter(
+  t: TFunction,
+  settings: Pick<Formatter, 'language' | 'timeZone' | 'deviceLocale'>,
+): Formatter {
+  const { language, timeZone, deviceLocale } = settings;
+  const datePatterns = getDatePatterns(language, deviceLocale.regionCode);
+  const timePattern = deviceLocale.uses24HourClock ? 'HH:mm' : 'h:mm a';
+  const secondsPattern = deviceLocale.uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss a';
+
+  const applyPattern = (wallTimeMs: number, pattern: string): string =>
+    format(new UTCDate(wallTimeMs), pattern, { locale: DATE_LOCALES[language] });
+  const formatDate = (date: LocalDate, style: DateStyle): string =>
+    applyPattern(Date.parse(date), datePatterns[style]);
+  const formatTime = (epochMs: number): string =>
+    applyPattern(toWallTimeMs(epochMs, timeZone), timePattern);
+
+  function formatRelativeDay(epochMs: number, nowMs: number): string {
+    const date = getLocalDate(epochMs, timeZone);
+    const dayCount = countDaysBetween(getLocalDate(nowMs, timeZone), date);
+    if (dayCount === 0) return t('common.today');
+    if (dayCount === 1) return t('common.tomorrow');
+    if (dayCount === -1) return t('common.yesterday');
+    return formatDate(date, Math.abs(dayCount) > 180 ? 'shortWithYear' : 'shortWithWeekday');
+  }
+
+  function formatDuration(durationMs: number): string {
+    const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) return t('common.duration.minutes', { minutes });
+    if (minutes === 0) return t('common.duration.hours', { hours });
+    return t('common.duration.hoursAndMinutes', { hours, minutes });
+  }
+
+  function formatAge(epochMs: number, nowMs: number): string {
+    const ageMs = nowMs - epochMs;
+    if (ageMs < MINUTE_MS) return t('common.age.now');
+    if (ageMs < HOUR_MS) return t('common.age.minutes', { minutes: Math.floor(ageMs / MINUTE_MS) });
+    if (ageMs < DAY_MS) return t('common.age.hours', { hours: Math.floor(ageMs / HOUR_MS) });
+    return t('common.age.days', { count: Math.floor(ageMs / DAY_MS) });
+  }
+
+  return {
+    ...settings,
+    formatDate,
+    formatRelativeDay,
+    formatTime,
+    formatDuration,
+    formatAge,
+    formatTimeWithSeconds: (epochMs) =>
+      applyPattern(toWallTimeMs(epochMs, timeZone), secondsPattern),
+    formatWallTime: (wallTimeMs) => applyPattern(wallTimeMs, timePattern),
+    formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
+    formatZoneName: () =>
+      t('common.zoneName', { city: timeZone.replace(/^.*\//, '').replaceAll('_', ' ') }),
+  };
+}

@@ -1,0 +1,3 @@
+import type { authenticator as english } from '../en/authenticator';
+
+export const authenticator: typeof english = {};

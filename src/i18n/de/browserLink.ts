@@ -1,0 +1,3 @@
+import type { browserLink as english } from '../en/browserLink';
+
+export const browserLink: typeof english = {};

@@ -1,0 +1,71 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Belfry',
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clearSearch: 'Suche leeren',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  discard: 'Verwerfen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  more: 'Mehr',
+  openSettings: 'Einstellungen öffnen',
+  retry: 'Wiederholen',
+  save: 'Speichern',
+  search: 'Suchen',
+  skip: 'Überspringen',
+  undo: 'Rückgängig',
+  showPassword: 'Eingabe anzeigen',
+  hidePassword: 'Eingabe verbergen',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  zoneName: 'Ortszeit {{city}}',
+  tabs: {
+    Calendar: 'Kalender',
+    Coursework: 'Aufgaben',
+    Home: 'Start',
+    Discuss: 'Forum',
+    Codes: 'Codes',
+  },
+  duration: {
+    minutes: '{{minutes}} Min.',
+    hours: '{{hours}} Std.',
+    hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+  },
+  age: {
+    now: 'gerade eben',
+    minutes: 'vor {{minutes}} Min.',
+    hours: 'vor {{hours}} Std.',
+    days_one: 'vor {{count}} Tag',
+    days_other: 'vor {{count}} Tagen',
+  },
+  errors: {
+    offlineTitle: 'Keine Verbindung',
+    offlineMessage: 'Prüfe dein Internet und versuche es noch einmal.',
+    network: 'Keine Verbindung. Prüfe dein Internet und versuche es noch einmal.',
+    unexpectedTitle: 'Etwas ist schiefgelaufen',
+    unexpected: 'Das hat nicht geklappt. Bitte versuche es noch einmal.',
+    crash:
+      'In Belfry ist ein Fehler aufgetreten. Was du gespeichert hast, ist noch auf diesem Handy.',
+  },
+  sync: {
+    pending: 'Auf diesem Handy gespeichert. Wird synchronisiert, sobald du online bist.',
+    failed: 'Auf diesem Handy gespeichert, aber noch nicht synchronisiert.',
+  },
+  storage: {
+    failedWrite: 'Belfry kann auf diesem Handy nicht speichern. Gib etwas Speicherplatz frei.',
+    quarantined:
+      'Einige gespeicherte Daten waren beschädigt und wurden beiseitegelegt. Synchronisierte Einträge kommen zurück.',
+  },
+  discardChanges: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben hier werden nicht gespeichert.',
+    keepEditing: 'Weiter bearbeiten',
+  },
+};

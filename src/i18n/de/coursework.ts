@@ -1,0 +1,3 @@
+import type { coursework as english } from '../en/coursework';
+
+export const coursework: typeof english = {};

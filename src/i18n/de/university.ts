@@ -1,0 +1,3 @@
+import type { university as english } from '../en/university';
+
+export const university: typeof english = {};

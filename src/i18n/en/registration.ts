@@ -1,0 +1,21 @@
+export const registration = {
+  reasons: {
+    registered: 'Registered',
+    already_registered: 'Already registered',
+    pre_registered: 'Pre-registered, staff must confirm',
+    full: 'No places',
+    waiting_list: 'No places, you’re on the waiting list',
+    not_eligible: 'Not eligible',
+    not_open: 'Registration wasn’t open yet',
+    closed: 'Registration had closed',
+    target_missing: 'No longer listed',
+    input_required: 'The portal needs more details',
+    captcha: 'The portal asked for a CAPTCHA',
+    session_expired: 'University session expired',
+    portal_unavailable: 'Portal unavailable',
+    result_unknown: 'Result unknown',
+    access_not_ready: 'Access not ready',
+    app_closed: 'App was closed',
+    no_network: 'No internet connection',
+  },
+};

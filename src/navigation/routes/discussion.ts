@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../types';
+
+export type DiscussionParams = {
+  Community: { communityId: string };
+  Thread: { communityId: string; threadId: string };
+  Notifications: undefined;
+};
+
+export const discussionScreens: Partial<ScreenDefinitions<DiscussionParams>> = {};

@@ -1,0 +1,5 @@
+import type { AuthenticatorServices } from '../../services/authenticator';
+
+export function createAuthenticatorServices(): AuthenticatorServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DiscussionServices } from '../../services/discussions';
+
+export function createDiscussionServices(): DiscussionServices {
+  return {};
+}

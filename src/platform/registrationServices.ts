@@ -1,0 +1,5 @@
+import type { RegistrationServices } from '../services/registration';
+
+export function createRegistrationServices(): RegistrationServices {
+  return {};
+}

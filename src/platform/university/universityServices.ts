@@ -1,0 +1,5 @@
+import type { UniversityServices } from '../../services/university';
+
+export function createUniversityServices(): UniversityServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../services/widget';
+
+export function createWidgetServices(): WidgetServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScrollScreen } from '../ui/Screen';
+
+export function CodesScreen(): ReactNode {
+  return <ScrollScreen>{null}</ScrollScreen>;
+}

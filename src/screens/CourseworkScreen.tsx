@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScrollScreen } from '../ui/Screen';
+
+export function CourseworkScreen(): ReactNode {
+  return <ScrollScreen>{null}</ScrollScreen>;
+}

@@ -1,0 +1,5 @@
+import type { Logger } from './device';
+
+export const consoleLogger: Logger = {
+  logError: (message, error) => console.warn(message, error),
+};

@@ -1,0 +1,152 @@
+import type { Unsubscribe } from '@belfry/core/model/primitives';
+import { applyPatch, type RecordChange, type RecordPatch } from '@belfry/core/model/recordPatch';
+import type { SyncedRecord } from '@belfry/core/model/syncedRecord';
+import { dequal } from 'dequal';
+import {
+  collection,
+  orderBy,
+  query,
+  Timestamp,
+  where,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+
+import { combineUnsubscribes } from '../services/combineUnsubscribes';
+import type { AccountScope } from '../services/scopes';
+import {
+  createRecordStore,
+  type RecordStore,
+  type RecordStoreOptions,
+} from '../storage/createRecordStore';
+import { createValueStore } from '../storage/createValueStore';
+import { createRecordHandler, recordWriteSchema, type RecordWrite } from './createRecordHandler';
+import { listenToQuery } from './listeners';
+
+/** `cursorMs` is the newest pulled `updatedAt`, rounded down; null before the first pull. */
+const pullStateSchema = z.object({ cursorMs: z.number().nullable() });
+
+interface SyncedCollectionOptions<Value> extends RecordStoreOptions<Value> {
+  /** The Firestore path, whose last segment is `name`. The default is `name`. */
+  path?: string;
+}
+
+/** A student's records: stored on the phone, sent through the outbox and pulled from Firestore. */
+export class SyncedCollection<Value extends SyncedRecord> {
+  /** Includes tombstones. */
+  readonly store: RecordStore<Value>;
+  private readonly pullState: StoreApi<z.infer<typeof pullStateSchema>>;
+
+  constructor(
+    private readonly account: AccountScope,
+    private readonly options: SyncedCollectionOptions<Value>,
+  ) {
+    this.store = createRecordStore(account.storage, options);
+    this.pullState = createValueStore(account.storage, {
+      key: `pullState/${options.name}`,
+      schema: pullStateSchema,
+      initialState: { cursorMs: null },
+    });
+    if (this.store.hasQuarantinedPartition) this.pullState.setState({ cursorMs: null });
+  }
+
+  find(id: string): Value | undefined {
+    return this.store.getState().records.get(id);
+  }
+
+  /** The `documentKey` of the record's outbox entries. */
+  getDocumentKey(id: string): string {
+    return `${this.options.name}/${id}`;
+  }
+
+  create(record: Value): void {
+    this.applyChanges([{ kind: 'create', record }]);
+  }
+
+  update(id: string, patch: RecordPatch<Value>): void {
+    this.applyChanges([{ kind: 'update', id, patch }]);
+  }
+
+  applyChanges(changes: RecordChange<Value>[]): void {
+    const changedRecords = new Map<string, Value>();
+    const writes = changes.map((change): RecordWrite => {
+      if (change.kind === 'create') {
+        changedRecords.set(change.record.id, change.record);
+        return { id: change.record.id, patch: null };
+      }
+      const record = changedRecords.get(change.id) ?? this.find(change.id);
+      if (record === undefined) throw new Error(`${this.getDocumentKey(change.id)} does not exist`);
+      changedRecords.set(change.id, applyPatch(record, change.patch));
+      return { id: change.id, patch: change.patch };
+    });
+    this.store.putRecords([...changedRecords.values()]);
+    this.account.outbox.enqueue(
+      writes.map((write) => ({
+        kind: this.options.name,
+        documentKey: this.getDocumentKey(write.id),
+        payload: write,
+      })),
+    );
+  }
+
+  startSync(): Unsubscribe {
+    const { userId, services, outbox } = this.account;
+    const { name, path = name } = this.options;
+    const reference = collection(services.firebase.firestore, path);
+    const changesQuery = query(
+      reference,
+      where('userId', '==', userId),
+      where('updatedAt', '>', Timestamp.fromMillis(this.pullState.getState().cursorMs ?? 0)),
+      orderBy('updatedAt'),
+    );
+    return combineUnsubscribes([
+      outbox.registerHandler(createRecordHandler(reference, (id) => this.find(id))),
+      listenToQuery(changesQuery, {
+        next: (snapshot) => this.applySnapshot(snapshot),
+        error: (error) => services.logger.logError(`Pulling ${name} failed`, error),
+      }),
+    ]);
+  }
+
+  /** Resolves once this phone has pulled the collection, in this run or an earlier one. */
+  async waitForFirstPull(): Promise<void> {
+    if (this.pullState.getState().cursorMs !== null) return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = this.pullState.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  private applySnapshot(snapshot: QuerySnapshot): void {
+    const pulledRecords = new Map<string, Value>();
+    for (const { type, doc } of snapshot.docChanges({ includeMetadataChanges: true })) {
+      if (type === 'removed' || doc.metadata.hasPendingWrites) continue;
+      const result = this.options.schema.safeParse(doc.data());
+      if (result.success) pulledRecords.set(doc.id, result.data);
+      else this.account.services.logger.logError(`${doc.ref.path} is invalid`, result.error);
+    }
+    if (pulledRecords.size > 0) this.storePulledRecords(pulledRecords);
+
+    if (snapshot.metadata.fromCache) return;
+    const newestDocument = snapshot.docs.findLast((doc) => !doc.metadata.hasPendingWrites);
+    const updatedAt = newestDocument?.get('updatedAt') as Timestamp | undefined;
+    const cursorMs = updatedAt?.toMillis() ?? this.pullState.getState().cursorMs ?? 0;
+    this.pullState.setState({ cursorMs: Math.floor(cursorMs) });
+  }
+
+  /** The phone's unsent patches stay on top of the pulled values. */
+  private storePulledRecords(pulledRecords: Map<string, Value>): void {
+    for (const entry of this.account.outbox.listEntries()) {
+      if (entry.kind !== this.options.name) continue;
+      const { id, patch } = recordWriteSchema.parse(entry.payload);
+      const record = pulledRecords.get(id);
+      if (record !== undefined && patch !== null) pulledRecords.set(id, applyPatch(record, patch));
+    }
+    this.store.putRecords(
+      [...pulledRecords.values()].filter((record) => !dequal(record, this.find(record.id))),
+    );
+  }
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Menu } from 'react-native-paper';
+
+import { createStyles } from '../theme/createStyles';
+import { RADIUS } from '../theme/metrics';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconButton, type IconButtonProps } from './IconButton';
+
+export interface MenuAction extends Action {
+  icon: IconName;
+  isDestructive?: boolean;
+}
+
+interface ActionMenuProps extends Partial<
+  Pick<IconButtonProps, 'label' | 'icon' | 'variant' | 'tint'>
+> {
+  actions: MenuAction[];
+}
+
+/** An icon button, "More" by default, that opens a menu. */
+export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const button = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('common.more')}
+      {...buttonProps}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+  // A closed Paper menu still runs an animation on mount, which is costly in a list.
+  if (!isOpen) return button;
+  return (
+    <Menu
+      visible
+      anchor={button}
+      anchorPosition="bottom"
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={styles.menu}
+      onDismiss={() => setIsOpen(false)}
+    >
+      {actions.map(({ label, icon, isDestructive, onPress }) => (
+        <Menu.Item
+          key={label}
+          title={label}
+          titleStyle={isDestructive && styles.destructive}
+          leadingIcon={() => (
+            <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'textSecondary'} />
+          )}
+          onPress={() => {
+            setIsOpen(false);
+            onPress();
+          }}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  menu: { borderRadius: RADIUS.button, borderWidth: 1, borderColor: colors.border },
+  destructive: { color: colors.danger },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { TONES } from '../theme/tones';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Pill } from './Pill';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-circle-outline',
+  info: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'alert-circle-outline',
+  danger: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
+
+interface BannerProps {
+  tone: keyof typeof DEFAULT_ICONS;
+  message: string;
+  detail?: string;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Banner({ tone, message, detail, icon, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
+      <View style={styles.texts}>
+        <Text variant="label" color={foreground}>
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="secondary" color={foreground}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Pill label={action.label} tone={tone} isOnTint />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADIUS.input,
+  },
+  texts: { flex: 1, paddingVertical: 11 },
+  action: { minHeight: TOUCH_TARGET_SIZE, maxWidth: '50%', justifyContent: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import type { ColorRole } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: 'center' | 'right';
+  children: ReactNode;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <PaperText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

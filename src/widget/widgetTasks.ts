@@ -1,0 +1,3 @@
+import type { AccountTask } from '../services/scopes';
+
+export const widgetTasks: AccountTask[] = [];
