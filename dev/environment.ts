@@ -38,7 +38,8 @@ export function getPort(environment: DevEnvironment, service: ServiceName): numb
 }
 
 export function getOrigin(environment: DevEnvironment, service: ServiceName): string {
-  return `http://${environment.host}:${getPort(environment, service)}`;
+  const host = service === 'control' ? LOOPBACK_HOST : environment.host;
+  return `http://${host}:${getPort(environment, service)}`;
 }
 
 /** The variables that pass `environment` to child processes, app bundles and the Admin SDK. */

@@ -1,0 +1,5 @@
+import type { AuthenticatorServices } from '../../../src/services/authenticator';
+
+export function createFakeAuthenticatorServices(): AuthenticatorServices {
+  return {};
+}

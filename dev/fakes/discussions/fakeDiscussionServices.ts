@@ -1,0 +1,5 @@
+import type { DiscussionServices } from '../../../src/services/discussions';
+
+export function createFakeDiscussionServices(): DiscussionServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaStore } from '../../../src/services/discussions';
+
+export function createFakeMediaStore(): MediaStore {
+  return {};
+}

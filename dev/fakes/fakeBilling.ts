@@ -1,0 +1,5 @@
+import type { Billing } from '../../src/services/billing';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

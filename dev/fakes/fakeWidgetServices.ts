@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../src/services/widget';
+
+export function createFakeWidgetServices(): WidgetServices {
+  return {};
+}
