@@ -1,0 +1,134 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createHeadlessPhone, openAccountScope } from '../../test/support/headlessPhone';
+import { createEventRecord } from '../../test/support/records';
+import { createStudent, readDocument } from '../../test/support/server';
+import { getEventCollection } from '../calendar/eventCollection';
+import { combineUnsubscribes } from '../services/combineUnsubscribes';
+
+const waitUntil = (assertion) => vi.waitFor(assertion, { timeout: 30_000 });
+
+async function startApp(phone) {
+  const account = await openAccountScope(phone);
+  const events = getEventCollection(account);
+  const stopTasks = combineUnsubscribes([account.outbox.start(), events.startSync()]);
+  onTestFinished(stopTasks);
+  return {
+    phone,
+    events,
+    outbox: account.outbox,
+    close: () => {
+      stopTasks();
+      return account.storage.close();
+    },
+  };
+}
+
+const waitForEmptyOutbox = (app) => waitUntil(() => expect(app.outbox.listEntries()).toEqual([]));
+
+async function startOnePhone() {
+  const student = await createStudent();
+  const app = await startApp(await createHeadlessPhone(student));
+  return { student, app, event: createEventRecord(student.userId) };
+}
+
+async function startTwoPhonesWithEvent() {
+  const { student, app: first, event } = await startOnePhone();
+  const second = await startApp(await createHeadlessPhone(student));
+  first.events.create(event);
+  await waitUntil(() => expect(second.events.find(event.id)).toBeDefined());
+  return { first, second, event };
+}
+
+describe('one phone', () => {
+  it('sends an offline edit after a restart', async () => {
+    const { app, event } = await startOnePhone();
+    await app.phone.setOnline(false);
+    app.events.create(event);
+    app.events.update(event.id, { 'fields.room': 'HS 1' });
+    await app.close();
+
+    const restartedApp = await startApp(app.phone);
+    await app.phone.setOnline(true);
+    await waitForEmptyOutbox(restartedApp);
+
+    expect((await readDocument(`events/${event.id}`)).fields.room).toBe('HS 1');
+  });
+
+  it('sends the other records of a batch that has a refused one', async () => {
+    const { student, app, event } = await startOnePhone();
+    const invalidEvent = createEventRecord(student.userId, { title: 'x'.repeat(501) });
+
+    app.events.applyChanges([invalidEvent, event].map((record) => ({ kind: 'create', record })));
+
+    await waitUntil(() =>
+      expect(app.outbox.listEntries()).toMatchObject([
+        { state: 'refused', payload: { id: invalidEvent.id } },
+      ]),
+    );
+  });
+
+  it('pulls the records of a corrupt partition again', async () => {
+    const { app, event } = await startOnePhone();
+    app.events.create(event);
+    await waitForEmptyOutbox(app);
+    await app.close();
+    await app.phone.keyValueStore.multiSet([[`account/${event.userId}/events/2027-01`, '{"ver']]);
+
+    const restartedApp = await startApp(app.phone);
+
+    await waitUntil(() => expect(restartedApp.events.find(event.id)).toEqual(event));
+  });
+});
+
+describe('two phones', () => {
+  it('keep both edits of different fields', async () => {
+    const { first, second, event } = await startTwoPhonesWithEvent();
+    await second.phone.setOnline(false);
+
+    second.events.update(event.id, { 'fields.title': 'Analysis' });
+    first.events.update(event.id, { 'fields.room': 'HS 1' });
+    await waitForEmptyOutbox(first);
+    await second.phone.setOnline(true);
+
+    const expected = { fields: { title: 'Analysis', room: 'HS 1' } };
+    await waitUntil(() =>
+      expect([first.events.find(event.id), second.events.find(event.id)]).toMatchObject([
+        expected,
+        expected,
+      ]),
+    );
+  });
+
+  it('keep a deletion although the other phone edited the record offline', async () => {
+    const { first, second, event } = await startTwoPhonesWithEvent();
+    await second.phone.setOnline(false);
+
+    first.events.update(event.id, { deleted: true });
+    await waitForEmptyOutbox(first);
+    second.events.update(event.id, { 'fields.room': 'HS 1' });
+    await second.phone.setOnline(true);
+
+    const expected = { deleted: true, fields: { room: 'HS 1' } };
+    await waitUntil(() =>
+      expect([first.events.find(event.id), second.events.find(event.id)]).toMatchObject([
+        expected,
+        expected,
+      ]),
+    );
+  });
+
+  it('keep the first document when both create the same record', async () => {
+    const { student, app: first, event } = await startOnePhone();
+    const second = await startApp(await createHeadlessPhone(student));
+    await second.phone.setOnline(false);
+
+    second.events.create(event);
+    first.events.create({ ...event, hidden: true });
+    await waitForEmptyOutbox(first);
+    await second.phone.setOnline(true);
+    await waitForEmptyOutbox(second);
+
+    expect((await readDocument(`events/${event.id}`)).hidden).toBe(true);
+  });
+});
