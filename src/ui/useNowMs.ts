@@ -2,10 +2,13 @@ import { MINUTE_MS } from '@belfry/core/time/durations';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../services/scopes';
+import { getThreadReservations } from '../services/ThreadReservations';
 
 /** The current time, updated at each multiple of `intervalMs` and on return to the foreground. */
 export function useNowMs(intervalMs = MINUTE_MS): number {
-  const { clock, appState } = useServices();
+  const services = useServices();
+  const { clock, appState } = services;
+  const reservations = getThreadReservations(services);
   const [nowMs, setNowMs] = useState(clock.getNowMs);
 
   useEffect(() => {
@@ -15,7 +18,8 @@ export function useNowMs(intervalMs = MINUTE_MS): number {
     }
     function updateTime(): void {
       clearTimeout(timer);
-      setNowMs(clock.getNowMs());
+      // Registration opens on a full second, which is when this update is due as well.
+      reservations.runOrDefer(() => setNowMs(clock.getNowMs()));
       scheduleUpdate();
     }
     scheduleUpdate();
@@ -24,7 +28,7 @@ export function useNowMs(intervalMs = MINUTE_MS): number {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [appState, clock, intervalMs]);
+  }, [appState, clock, intervalMs, reservations]);
 
   return nowMs;
 }
