@@ -1,5 +1,5 @@
 import type { RegistrationServices } from '../../src/services/registration';
 
 export function createFakeRegistrationServices(): RegistrationServices {
-  return {};
+  return { setKeepAwake: async () => {} };
 }

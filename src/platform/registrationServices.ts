@@ -1,5 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
 import type { RegistrationServices } from '../services/registration';
 
+const KEEP_AWAKE_TAG = 'registration';
+
 export function createRegistrationServices(): RegistrationServices {
-  return {};
+  return {
+    setKeepAwake: (isEnabled) =>
+      isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  };
 }

@@ -1,1 +1,4 @@
-export type RegistrationServices = object;
+export interface RegistrationServices {
+  /** While true, the screen does not turn off, so the app stays in the foreground. */
+  setKeepAwake: (isEnabled: boolean) => Promise<void>;
+}

@@ -1,0 +1,38 @@
+import type { RegistrationJob } from '@belfry/core/model/job';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Pill } from '../../ui/Pill';
+import { useNowMs } from '../../ui/useNowMs';
+import { formatRunTime } from '../formatRunTime';
+import { STATE_APPEARANCES } from '../jobAppearance';
+import { useJobProblem } from '../readiness';
+import { useConnectionFormatter } from '../registrationConnections';
+
+const PROBLEM_APPEARANCE = { icon: 'alert', tone: 'warning' } as const;
+
+export function JobRow({ job, onPress }: { job: RegistrationJob; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useConnectionFormatter(job.connectionId);
+  const nowMs = useNowMs();
+  const hasProblem = useJobProblem(job) !== null;
+  const { icon, tone } = hasProblem ? PROBLEM_APPEARANCE : STATE_APPEARANCES[job.state];
+  const runTime = formatRunTime(formatter, job.runAt, nowMs);
+  const isPhoneZone = formatter.timeZone === formatter.deviceLocale.timeZone;
+  const lines = [isPhoneZone ? runTime : `${runTime} · ${formatter.formatZoneName()}`];
+  if (job.result !== null) lines.push(t(`registration.reasons.${job.result.reason}`));
+  const status = hasProblem
+    ? t('registration.readiness.actionNeeded')
+    : t(`registration.states.${job.state}`);
+  return (
+    <ListRow
+      title={job.targetTitle}
+      subtitle={lines.join('\n')}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Pill label={status} tone={tone} />}
+      onPress={onPress}
+    />
+  );
+}
