@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
 import type { PortalResponse } from '../../portal/PortalClient';
-import { PortalError, type PortalFailure } from '../../portal/PortalError';
+import { PortalError } from '../../portal/PortalError';
+import { assertPortalAvailable, parsePortalJson } from '../parsePortalData';
 
 export class CaptchaError extends PortalError {
   constructor() {
@@ -22,20 +23,14 @@ function requiresSignIn({ status, headers, redirectUrl }: PortalResponse): boole
   return status === 401 || headers['x-login-page'] === 'true';
 }
 
-function findFailure(response: PortalResponse): PortalFailure | null {
-  if (requiresSignIn(response)) return 'session_expired';
-  if (response.status === 503) return 'maintenance';
-  if (response.status >= 500 || response.status === 429) return 'unreachable';
-  return response.status >= 400 ? 'unrecognized' : null;
-}
-
 /** Accepts a success and a redirect to another Banner page. */
 export function checkResponse(response: PortalResponse): PortalResponse {
   if (hasCaptcha(response)) throw new CaptchaError();
-  const failure = findFailure(response);
-  if (failure === null) return response;
+  assertPortalAvailable(response);
+  const isSignedOut = requiresSignIn(response);
+  if (!isSignedOut && response.status < 400) return response;
   throw new PortalError(
-    failure,
+    isSignedOut ? 'session_expired' : 'unrecognized',
     `${new URL(response.url).pathname} returned status ${response.status}`,
   );
 }
@@ -44,13 +39,7 @@ export function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value 
   if (json.trimStart().startsWith('<')) {
     throw new PortalError('session_expired', 'Body must be JSON, got HTML');
   }
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch (error) {
-    // The message of a SyntaxError quotes the body, which can hold personal data.
-    const cause = error instanceof SyntaxError ? 'invalid JSON' : String(error);
-    throw new PortalError('unrecognized', `Body does not match schema: ${cause}`);
-  }
+  return parsePortalJson(schema, json);
 }
 
 export function tryParseJson<Value>(json: string, schema: z.ZodType<Value>): Value | null {
