@@ -1,14 +1,19 @@
 import type {
   LocalNotification,
   LocalNotifications,
+  NotificationChannel,
   NotificationPermission,
   ScheduledNotification,
 } from '../../src/services/localNotifications';
 
 export interface FakeLocalNotifications extends LocalNotifications {
   permission: NotificationPermission;
+  allowsExactAlarms: boolean;
   /** Every call of `present`. */
   presented: LocalNotification[];
+  channelNames: Record<NotificationChannel, string> | null;
+  /** Moves a scheduled notification to the tray, as the system does at its time. */
+  deliverScheduled: (id: string) => void;
 }
 
 export function createFakeLocalNotifications(): FakeLocalNotifications {
@@ -16,13 +21,24 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
   const deliveredIds = new Set<string>();
   const fake: FakeLocalNotifications = {
     permission: 'granted',
+    allowsExactAlarms: true,
     presented: [],
+    channelNames: null,
+    deliverScheduled: (id) => {
+      if (scheduled.delete(id)) deliveredIds.add(id);
+    },
     getPermission: async () => fake.permission,
     requestPermission: async () => {
       if (fake.permission === 'requestable') fake.permission = 'granted';
       return fake.permission;
     },
-    setChannelNames: async () => {},
+    hasExactAlarmPermission: async () => fake.allowsExactAlarms,
+    requestExactAlarmPermission: async () => {
+      fake.allowsExactAlarms = true;
+    },
+    setChannelNames: async (names) => {
+      fake.channelNames = names;
+    },
     present: async (notification) => {
       fake.presented.push(notification);
       deliveredIds.add(notification.id);

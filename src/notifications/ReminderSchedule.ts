@@ -1,42 +1,19 @@
-import { HOUR_MS, SECOND_MS } from '@belfry/core/time/durations';
+import { SECOND_MS } from '@belfry/core/time/durations';
 import { dequal } from 'dequal';
 
 import type { ScheduledNotification } from '../services/localNotifications';
 import { memoizeByScope, type AccountScope } from '../services/scopes';
 import type { Services } from '../services/Services';
+import { selectReminders, type ReminderSource } from './selectReminders';
 
-/** iOS keeps at most 64 pending notifications. */
-const MAX_SCHEDULED_COUNT = 60;
 /** iOS rejects a trigger that rounds down into the past. */
 const MIN_LEAD_TIME_MS = 2 * SECOND_MS;
-const NEAR_TERM_MS = 48 * HOUR_MS;
-
-/** In descending priority. */
-const REMINDER_SOURCES = ['registration', 'exams', 'deadlines', 'classes'] as const;
-type ReminderSource = (typeof REMINDER_SOURCES)[number];
-type RemindersBySource = Partial<Record<ReminderSource, ScheduledNotification[]>>;
-
-/** The bot's warnings come first, then everything within 48 h by source, then the rest by source. */
-export function selectReminders(
-  reminders: RemindersBySource,
-  nowMs: number,
-): ScheduledNotification[] {
-  const urgent: ScheduledNotification[] = [];
-  const later: ScheduledNotification[] = [];
-  for (const source of REMINDER_SOURCES) {
-    const upcoming = (reminders[source] ?? []).filter(({ firesAt }) => firesAt > nowMs);
-    for (const reminder of upcoming.sort((first, second) => first.firesAt - second.firesAt)) {
-      const isUrgent = source === 'registration' || reminder.firesAt < nowMs + NEAR_TERM_MS;
-      (isUrgent ? urgent : later).push(reminder);
-    }
-  }
-  return [...urgent, ...later].slice(0, MAX_SCHEDULED_COUNT);
-}
 
 /** The only scheduler of local notifications. Updates run in sequence, so none is lost or doubled. */
 export class ReminderSchedule {
-  private reminders: RemindersBySource = {};
+  private readonly reminders = new Map<ReminderSource, ScheduledNotification[]>();
   private updateQueue = Promise.resolve();
+  private isRefreshQueued = false;
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'localNotifications' | 'logger'>,
@@ -44,36 +21,66 @@ export class ReminderSchedule {
 
   /** Replaces the reminders of `source`. */
   setReminders(source: ReminderSource, reminders: ScheduledNotification[]): void {
-    this.reminders[source] = reminders;
+    this.reminders.set(source, reminders);
     this.refresh();
   }
 
   /** Refills the system's schedule, for example after time has passed or permission was granted. */
   refresh(): void {
-    this.updateQueue = this.updateQueue
-      .then(() => this.updateSystemSchedule())
-      .catch((error: unknown) => this.services.logger.logError('Updating reminders failed', error));
+    if (this.isRefreshQueued) return;
+    this.isRefreshQueued = true;
+    this.queueUpdate(() => {
+      this.isRefreshQueued = false;
+      return this.updateSystemSchedule();
+    });
+  }
+
+  removeDelivered(shouldRemove: (notificationId: string) => boolean): void {
+    const { localNotifications } = this.services;
+    this.queueUpdate(async () => {
+      const deliveredIds = await localNotifications.listDeliveredIds();
+      await Promise.all(deliveredIds.filter(shouldRemove).map(localNotifications.remove));
+    });
   }
 
   /** Removes every scheduled and delivered notification. */
   async clear(): Promise<void> {
     const { localNotifications } = this.services;
-    this.reminders = {};
-    this.refresh();
+    this.reminders.clear();
+    this.queueUpdate(async () => {
+      const scheduled = await localNotifications.listScheduled();
+      await Promise.all(scheduled.map(({ id }) => localNotifications.remove(id)));
+    });
+    this.removeDelivered(() => true);
     await this.updateQueue;
-    await Promise.all((await localNotifications.listDeliveredIds()).map(localNotifications.remove));
+  }
+
+  private queueUpdate(update: () => Promise<void>): void {
+    this.updateQueue = this.updateQueue
+      .then(update)
+      .catch((error: unknown) => this.services.logger.logError('Updating reminders failed', error));
+  }
+
+  /** After a start, the reminders of the previous run stay until their replacements are planned. */
+  private isAwaitingPlan({ channel }: ScheduledNotification): boolean {
+    return channel === 'reminders' && !this.reminders.has('deadlines');
   }
 
   private async updateSystemSchedule(): Promise<void> {
     const { clock, localNotifications, logger } = this.services;
     const scheduled = await localNotifications.listScheduled();
     const selected = selectReminders(this.reminders, clock.getNowMs());
-    for (const { id } of scheduled) {
-      if (!selected.some((reminder) => reminder.id === id)) await localNotifications.remove(id);
+    for (const notification of scheduled) {
+      const isSelected = selected.some(({ id }) => id === notification.id);
+      if (isSelected || this.isAwaitingPlan(notification)) continue;
+      await localNotifications.remove(notification.id);
     }
+
+    if ((await localNotifications.getPermission()) !== 'granted') return;
     for (const reminder of selected) {
-      const isScheduled = scheduled.some((notification) => dequal(notification, reminder));
-      if (isScheduled || reminder.firesAt < clock.getNowMs() + MIN_LEAD_TIME_MS) continue;
+      const existing = scheduled.find(({ id }) => id === reminder.id);
+      const isTooSoon = reminder.firesAt < clock.getNowMs() + MIN_LEAD_TIME_MS;
+      if (isTooSoon || dequal(existing, reminder)) continue;
       await localNotifications
         .schedule(reminder)
         .catch((error: unknown) => logger.logError(`Scheduling ${reminder.id} failed`, error));

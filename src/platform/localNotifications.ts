@@ -29,6 +29,25 @@ async function submitNotification(
   });
 }
 
+function scheduleNotification(notification: ScheduledNotification): Promise<void> {
+  return submitNotification(notification, {
+    type: Notifications.SchedulableTriggerInputTypes.DATE,
+    date: notification.firesAt,
+    channelId: notification.channel,
+  });
+}
+
+async function listScheduled(): Promise<ScheduledNotification[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ content }) => content.data as unknown as ScheduledNotification);
+}
+
+/** An alarm that was set without the permission stays inexact, so each is set again. */
+async function requestExactAlarmPermission(): Promise<void> {
+  const { granted } = await Notifications.requestExactAlarmPermissionsAsync();
+  if (granted) await Promise.all((await listScheduled()).map(scheduleNotification));
+}
+
 export function createLocalNotifications(): LocalNotifications {
   // Without a handler, nothing is shown while the app is in the foreground.
   Notifications.setNotificationHandler({
@@ -43,6 +62,9 @@ export function createLocalNotifications(): LocalNotifications {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    hasExactAlarmPermission: async () =>
+      (await Notifications.getExactAlarmPermissionsAsync()).granted,
+    requestExactAlarmPermission,
     setChannelNames: async (names) => {
       if (Platform.OS !== 'android') return;
       for (const [channelId, name] of Object.entries(names)) {
@@ -56,16 +78,8 @@ export function createLocalNotifications(): LocalNotifications {
     },
     present: (notification) =>
       submitNotification(notification, { channelId: notification.channel }),
-    schedule: (notification) =>
-      submitNotification(notification, {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: notification.firesAt,
-        channelId: notification.channel,
-      }),
-    listScheduled: async () => {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ content }) => content.data as unknown as ScheduledNotification);
-    },
+    schedule: scheduleNotification,
+    listScheduled,
     listDeliveredIds: async () => {
       const notifications = await Notifications.getPresentedNotificationsAsync();
       return notifications.map(({ request }) => request.identifier);

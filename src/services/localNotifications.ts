@@ -19,6 +19,10 @@ export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
 export interface LocalNotifications {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
+  /** Without this permission, which Android 14 denies by default, a reminder can be an hour late. */
+  hasExactAlarmPermission: () => Promise<boolean>;
+  /** Opens the system settings, and resolves on return. */
+  requestExactAlarmPermission: () => Promise<void>;
   /** Android shows these names in its settings. */
   setChannelNames: (names: Record<NotificationChannel, string>) => Promise<void>;
   present: (notification: LocalNotification) => Promise<void>;
