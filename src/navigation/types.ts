@@ -15,7 +15,7 @@ import type { UniversityParams } from './routes/university';
 
 export type TabParams = {
   Calendar: { date: LocalDate } | undefined;
-  Coursework: undefined;
+  Coursework: { courseId: string | null } | undefined;
   Home: undefined;
   Discuss: undefined;
   Codes: undefined;

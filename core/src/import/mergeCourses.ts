@@ -53,7 +53,7 @@ function selectLatestCourse(first: ImportedCourse, second: ImportedCourse): Impo
   return getSortKey(second) > getSortKey(first) ? second : first;
 }
 
-function selectLeastUsedColor(usedColors: CourseColor[]): CourseColor {
+export function selectLeastUsedColor(usedColors: CourseColor[]): CourseColor {
   const countUses = (color: CourseColor): number =>
     usedColors.filter((usedColor) => usedColor === color).length;
   return courseColorSchema.options.reduce((selected, color) =>
