@@ -85,6 +85,16 @@ service cloud.firestore {
           && request.resource.data.read is bool;
       }
 
+      match /blockedUsers/{blockedUserId} {
+        allow read: if isUser(userId);
+        allow create, update: if canWriteAs(userId) && blockedUserId != userId
+          && request.resource.data.keys().hasOnly(['blockedUserId', 'displayName'])
+          && request.resource.data.blockedUserId == blockedUserId
+          && isText(request.resource.data.displayName, 60)
+          && exists(/databases/$(database)/documents/users/$(blockedUserId));
+        allow delete: if canWriteAs(userId);
+      }
+
       match /courses/{courseId} {
         function getMutableKeys() {
           return ['source', 'fields', 'overrides', 'color', 'shortName', 'absenceAllowance',
@@ -227,6 +237,146 @@ service cloud.firestore {
 
     match /relayMessages/{messageId} {
       allow read: if isUser(resource.data.userId) && resource.data.kind == 'request';
+    }
+
+    match /courses/{courseId} {
+      allow read: if isSignedIn();
+    }
+
+    match /communities/{communityId} {
+      allow read: if isSignedIn();
+    }
+
+    match /memberships/{membershipId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    function getOwnRecord(collectionId, key) {
+      let recordId = request.auth.uid + '_' + key;
+      return get(/databases/$(database)/documents/$(collectionId)/$(recordId)).data;
+    }
+
+    // A membership counts only while its owner is connected to the community's institution.
+    function hasRole(communityId, roles) {
+      let membership = getOwnRecord('memberships', communityId);
+      return membership.role in roles
+        && !getOwnRecord('connections', membership.community.institutionId).deleted;
+    }
+
+    function isMember(communityId) {
+      return isSignedIn() && hasRole(communityId, ['member', 'moderator']);
+    }
+
+    function isModerator(communityId) {
+      return isSignedIn() && hasRole(communityId, ['moderator']);
+    }
+
+    match /posts/{postId} {
+      // getAfter, because one batch creates a thread and its author's follow.
+      function getPost(id) {
+        return getAfter(/databases/$(database)/documents/posts/$(id)).data;
+      }
+
+      function canRespondTo(post) {
+        return !post.hidden && !post.deleted && isMember(post.communityId);
+      }
+
+      function isValidAttachment(attachment) {
+        return attachment.keys().hasOnly(['id', 'kind', 'name', 'url', 'bytes', 'mime', 'durationSec'])
+          && attachment.id.matches('[A-Za-z0-9_-]{1,200}')
+          && isText(attachment.name, 500) && isText(attachment.mime, 200)
+          && isText(attachment.url, 2000) && attachment.url.matches('https?://.+')
+          && attachment.bytes is int && attachment.bytes >= 0 && attachment.bytes <= 20 * 1024 * 1024
+          && (attachment.kind == 'voice'
+            ? attachment.durationSec is int && attachment.durationSec > 0
+              && attachment.durationSec <= 300
+            : attachment.kind in ['image', 'file'] && attachment.durationSec == null);
+      }
+
+      // Rules have no loops.
+      function areValidAttachments(attachments) {
+        return attachments is list && attachments.size() <= 4
+          && (attachments.size() < 1 || isValidAttachment(attachments[0]))
+          && (attachments.size() < 2 || isValidAttachment(attachments[1]))
+          && (attachments.size() < 3 || isValidAttachment(attachments[2]))
+          && (attachments.size() < 4 || isValidAttachment(attachments[3]));
+      }
+
+      function hasValidContent(data) {
+        return isText(data.body, 4000) && areValidAttachments(data.attachments)
+          && (data.body.trim().size() > 0 || data.attachments.size() > 0);
+      }
+
+      function acceptsReply(thread, communityId) {
+        return thread.communityId == communityId && thread.threadId == null && canRespondTo(thread);
+      }
+
+      function isValidNewPost(data) {
+        return data.keys().hasOnly(['id', 'communityId', 'threadId', 'authorId', 'authorName', 'body',
+            'attachments', 'edited', 'deleted', 'createdAt', 'votes', 'replyCount', 'hidden'])
+          && data.id == postId && postId.matches('[A-Za-z0-9_-]{1,200}') && isUser(data.authorId)
+          && data.authorName
+            == get(/databases/$(database)/documents/users/$(data.authorId)).data.displayName
+          && data.votes == 0 && data.replyCount == 0 && data.hidden == false
+          && data.edited == false && data.deleted == false && data.createdAt == request.time
+          && hasValidContent(data)
+          && (data.threadId == null
+            ? isMember(data.communityId)
+            : acceptsReply(getPost(data.threadId), data.communityId));
+      }
+
+      function isEdit(data) {
+        return changesOnly(['body', 'attachments', 'edited']) && data.edited == true
+          && hasValidContent(data) && canRespondTo(resource.data);
+      }
+
+      // A trigger then removes the post, or only its author when other students have replied.
+      function isDeletion(data) {
+        return changesOnly(['body', 'attachments', 'deleted']) && data.deleted == true
+          && data.body == '' && data.attachments == [];
+      }
+
+      allow get: if isSignedIn() && resource == null;
+      allow read: if isUser(resource.data.authorId)
+        || (resource.data.hidden == false && isMember(resource.data.communityId))
+        || isModerator(resource.data.communityId);
+      allow create: if isValidNewPost(request.resource.data);
+      allow update: if canWriteAs(resource.data.authorId)
+        && (isDeletion(request.resource.data) || isEdit(request.resource.data));
+
+      match /votes/{userId} {
+        allow get: if isUser(userId);
+        allow create: if canWriteAs(userId) && canRespondTo(getPost(postId))
+          && request.resource.data == { 'userId': userId, 'postId': postId, 'createdAt': request.time };
+      }
+
+      match /follows/{userId} {
+        allow get: if isUser(userId);
+        allow create, update: if canWriteAs(userId) && canRespondTo(getPost(postId))
+          && getPost(postId).threadId == null && request.resource.data == { 'userId': userId };
+        allow delete: if canWriteAs(userId);
+      }
+
+      match /reports/{userId} {
+        function isValidReport(data) {
+          return data.keys().hasOnly(['postId', 'communityId', 'reporterId', 'reason', 'state'])
+            && data.postId == postId && data.communityId == getPost(postId).communityId
+            && data.reporterId == userId && data.state == 'open'
+            && data.reason in ['spam', 'harassment', 'cheating', 'privacy', 'other'];
+        }
+
+        allow get: if isUser(userId);
+        allow create: if canWriteAs(userId) && canRespondTo(getPost(postId))
+          && getPost(postId).authorId != userId && isValidReport(request.resource.data);
+      }
+    }
+
+    match /{path=**}/votes/{userId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /{path=**}/reports/{userId} {
+      allow read: if isModerator(resource.data.communityId);
     }
   }
 }
