@@ -1,6 +1,14 @@
 import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
+  title: 'Mitteilungen',
+  titleWithUnread: 'Mitteilungen, {{count}} ungelesen',
+  unreadLabel: 'Ungelesen: {{label}}',
+  markAllRead: 'Alle als gelesen markieren',
+  empty: {
+    title: 'Nichts Neues',
+    message: 'Antworten, Planänderungen und Anmeldeergebnisse erscheinen hier.',
+  },
   push: {
     job_result: '{{reason}}. Prüfe das Ergebnis im Anmeldesystem deiner Uni.',
     job_check_failed: '{{reason}}. Öffne Belfry, bevor die Anmeldung beginnt.',

@@ -1,4 +1,12 @@
 export const notifications = {
+  title: 'Notifications',
+  titleWithUnread: 'Notifications, {{count}} unread',
+  unreadLabel: 'Unread: {{label}}',
+  markAllRead: 'Mark all as read',
+  empty: {
+    title: 'Nothing new',
+    message: 'Replies, schedule changes and registration results will show up here.',
+  },
   push: {
     job_result: "{{reason}}. Check the university's registration system to confirm.",
     job_check_failed: '{{reason}}. Open Belfry before registration starts.',

@@ -1,3 +1,4 @@
+import { NotificationsScreen } from '../../screens/NotificationsScreen';
 import type { ScreenDefinitions } from '../types';
 
 export type DiscussionParams = {
@@ -6,4 +7,6 @@ export type DiscussionParams = {
   Notifications: undefined;
 };
 
-export const discussionScreens: Partial<ScreenDefinitions<DiscussionParams>> = {};
+export const discussionScreens: Partial<ScreenDefinitions<DiscussionParams>> = {
+  Notifications: { component: NotificationsScreen },
+};

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationRow } from '../notifications/NotificationRow';
+import { markAsRead, useReceivedNotifications } from '../notifications/receivedNotifications';
+import { useAccount } from '../services/scopes';
+import { RowGroupItem } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { LiveState } from '../ui/LiveState';
+import { Screen, ScrollScreen } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenList';
+import { StackHeader } from '../ui/StackHeader';
+
+export function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { values: notifications, unread, ...status } = useReceivedNotifications();
+  const header = (
+    <StackHeader title={t('notifications.title')}>
+      {unread.length > 0 && (
+        <IconButton
+          icon="checkmark-done"
+          variant="outlined"
+          label={t('notifications.markAllRead')}
+          onPress={() => markAsRead(account, unread)}
+        />
+      )}
+    </StackHeader>
+  );
+
+  if (!notifications?.length) {
+    return (
+      <ScrollScreen header={header}>
+        {notifications === undefined ? (
+          <LiveState status={status} />
+        ) : (
+          <EmptyState
+            icon="notifications-outline"
+            title={t('notifications.empty.title')}
+            message={t('notifications.empty.message')}
+          />
+        )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <ScreenList
+        data={notifications}
+        keyExtractor={({ payload }) => payload.id}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === notifications.length - 1}>
+            <NotificationRow notification={item} />
+          </RowGroupItem>
+        )}
+      />
+    </Screen>
+  );
+}

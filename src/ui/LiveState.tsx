@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '../sync/useIsOnline';
+import type { LiveStatus } from '../sync/useLiveDocuments';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './SkeletonRows';
+
+/** The state of live data that has no result yet: loading, offline or failed. */
+export function LiveState({ status }: { status: LiveStatus }): ReactNode {
+  const isLoading = useIsOnline() && status.error === null;
+  return isLoading ? <SkeletonRows /> : <ErrorState error={status.error} onRetry={status.retry} />;
+}
