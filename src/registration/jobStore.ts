@@ -9,7 +9,6 @@ import {
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import { createStore } from 'zustand/vanilla';
 
 import { memoizeByScope, type AccountScope } from '../services/scopes';
 import { getThreadReservations } from '../services/ThreadReservations';
@@ -20,10 +19,6 @@ import { listenToQuery } from '../sync/listeners';
 /** The phone's copy of the student's jobs. Only the server changes a job. */
 export const getJobStore = memoizeByScope((account: AccountScope) =>
   createRecordStore(account.storage, { name: 'jobs', schema: registrationJobSchema }),
-);
-
-export const getJobPullStore = memoizeByScope((_account: AccountScope) =>
-  createStore<{ status: 'pending' | 'current' | 'failed' }>(() => ({ status: 'pending' })),
 );
 
 function queryOwnJobs({ services, userId }: AccountScope): Query {
@@ -44,7 +39,6 @@ function storeSnapshot(account: AccountScope, snapshot: QuerySnapshot): void {
   const pulledIds = new Set(snapshot.docs.map(({ id }) => id));
   store.putRecords(changedJobs);
   store.removeRecords([...records.keys()].filter((id) => !pulledIds.has(id)));
-  getJobPullStore(account).setState({ status: 'current' });
 }
 
 export async function pullJobs(account: AccountScope): Promise<void> {
@@ -56,9 +50,6 @@ export function startJobSync(account: AccountScope): Unsubscribe {
   const reservations = getThreadReservations(account.services);
   return listenToQuery(queryOwnJobs(account), {
     next: (snapshot) => reservations.runOrDefer(() => storeSnapshot(account, snapshot)),
-    error: (error) => {
-      account.services.logger.logError('Pulling jobs failed', error);
-      getJobPullStore(account).setState({ status: 'failed' });
-    },
+    error: (error) => account.services.logger.logError('Pulling jobs failed', error),
   });
 }

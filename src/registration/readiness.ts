@@ -5,22 +5,20 @@ import { useDevice } from '../services/scopes';
 import { useIsOnline } from '../sync/useIsOnline';
 import { useNowMs } from '../ui/useNowMs';
 import { getDeviceId } from './local/deviceId';
-import { useRegistrationConnection, type RegistrationConnection } from './registrationConnections';
+import { useHasPhoneSession } from './phoneSession';
+import { useRegistrationConnection } from './registrationConnections';
 
 /** A cause of failure that the student can remove before `runAt`. */
 export type ReadinessProblem =
   'not_connected' | 'access_not_ready' | 'session_expired' | 'no_network';
 
-export function findReadinessProblem(
-  mode: JobMode,
-  connection: RegistrationConnection | undefined,
-  { isOnline, nowMs }: { isOnline: boolean; nowMs: number },
-): ReadinessProblem | null {
+export function useAccessProblem(mode: JobMode, connectionId: string): ReadinessProblem | null {
+  const connection = useRegistrationConnection(connectionId);
+  const hasPhoneSession = useHasPhoneSession(connection);
+  const nowMs = useNowMs();
   if (connection === undefined) return 'not_connected';
   if (mode === 'server') return getServerAccessFailure(connection, nowMs);
-  if (!isOnline) return 'no_network';
-  const portalState = connection.portals[connection.registrationPortal.portal.kind];
-  return portalState?.status === 'active' ? null : 'session_expired';
+  return hasPhoneSession ? null : 'session_expired';
 }
 
 export function useRunsOnOtherPhone(job: RegistrationJob): boolean {
@@ -29,11 +27,9 @@ export function useRunsOnOtherPhone(job: RegistrationJob): boolean {
 }
 
 export function useJobProblem(job: RegistrationJob): ReadinessProblem | null {
-  const connection = useRegistrationConnection(job.connectionId);
-  const conditions = { isOnline: useIsOnline(), nowMs: useNowMs() };
+  const accessProblem = useAccessProblem(job.mode, job.connectionId);
   const runsOnOtherPhone = useRunsOnOtherPhone(job);
-  const isWaiting = job.state === 'scheduled' || job.state === 'preparing';
-  return isWaiting && !runsOnOtherPhone
-    ? findReadinessProblem(job.mode, connection, conditions)
-    : null;
+  const isOnline = useIsOnline();
+  if (runsOnOtherPhone || (job.state !== 'scheduled' && job.state !== 'preparing')) return null;
+  return job.mode === 'local' && !isOnline ? 'no_network' : accessProblem;
 }

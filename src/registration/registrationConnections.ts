@@ -4,11 +4,16 @@ import type { Connection } from '@belfry/core/model/connection';
 import { useFormatter } from '../account/formatter';
 import type { Formatter } from '../i18n/createFormatter';
 import type { AccountScope } from '../services/scopes';
+import type { ConnectedPortal } from '../university/connectedPortal';
 import { listConnections, useConnections } from '../university/connectionCollection';
 
 /** A connection on which the bot can register. */
 export interface RegistrationConnection extends Connection {
   registrationPortal: RegistrationPortal;
+}
+
+export function toConnectedPortal(connection: RegistrationConnection): ConnectedPortal {
+  return { connection, portal: connection.registrationPortal.portal };
 }
 
 /** The server schedules jobs only for listed institutions. */

@@ -33,8 +33,7 @@ export const registration: typeof english = {
     notConnectedMessage: 'Der Bot meldet dich über dein eigenes Uni-Konto an.',
     unsupportedTitle: 'Noch nicht verfügbar',
     connect: 'Uni verbinden',
-    stale:
-      'Das ist der letzte bekannte Stand. Er wird aktualisiert, sobald Belfry wieder online ist.',
+    stale: 'Du bist offline. Das ist der letzte bekannte Stand.',
   },
   catalogue: {
     choose: { course: 'Kurs wählen', group: 'Gruppe wählen', exam: 'Prüfung wählen' },
@@ -54,6 +53,7 @@ export const registration: typeof english = {
       exam: 'Das Portal führt für diesen Kurs noch keine Prüfungen.',
     },
     expiredMessage: 'Melde dich wieder bei deiner Uni an, um den Katalog zu sehen.',
+    heldMessage: 'Der Bot nutzt das Portal gerade. Probier es nach seinem Versuch noch einmal.',
     unavailableMessage: 'Das Portal antwortet nicht wie erwartet. Versuch es gleich noch einmal.',
   },
   target: {
@@ -102,7 +102,6 @@ export const registration: typeof english = {
     },
     localHint:
       'Öffne Belfry ein paar Minuten früher. Es erinnert dich 15 und 2 Minuten vorher und lässt den Bildschirm an.',
-    details: 'Angaben für das Portal',
     slot: 'Prüfungszeit',
     studyCode: 'Studienkennzahl (optional)',
     studyCodeHint: 'Nur bei mehreren Studien, zum Beispiel 033 534.',
@@ -187,6 +186,7 @@ export const registration: typeof english = {
     sessionValidDetail: 'Bleibt bis zum Versuch aktiv',
     targetFound: { course: 'Kurs gefunden', group: 'Gruppe gefunden', exam: 'Prüfung gefunden' },
     opensAt: 'öffnet um {{time}}',
+    opensLater: 'öffnet erst nach diesem Versuch ({{time}})',
     checkFailed: {
       device_check: 'Handy nicht bereit',
       session_check: 'Sitzung nicht bestätigt',
@@ -257,8 +257,9 @@ export const registration: typeof english = {
       'Der Server löscht deine Sitzung. Deine {{count}} Aufträge im Server-Modus scheitern, wenn du den Zugang nicht wieder erlaubst.',
     confirm: 'Widerrufen',
     signIn: 'Bei {{portal}} anmelden',
+    signInFirst: 'Melde dich wieder bei deiner Uni an und erlaube dann den Zugang.',
     refusals: {
-      session_expired: 'Melde dich wieder bei deiner Uni an und erlaube dann den Zugang.',
+      session_expired: 'Das Portal lehnt deine Sitzung vom Server ab. Nimm den lokalen Modus.',
       portal_unavailable: 'Das Portal antwortet nicht. Versuch es gleich noch einmal.',
       not_connected:
         'Diese Verbindung ist noch nicht synchronisiert. Versuch es gleich noch einmal.',

@@ -31,7 +31,7 @@ export const registration = {
     notConnectedMessage: 'The bot registers you through your own university account.',
     unsupportedTitle: 'Not available yet',
     connect: 'Connect a university',
-    stale: 'These are the last known states. They update once Belfry is back online.',
+    stale: 'You’re offline. This is the last known status.',
   },
   catalogue: {
     choose: { course: 'Choose a course', group: 'Choose a group', exam: 'Choose an exam' },
@@ -51,6 +51,7 @@ export const registration = {
       exam: 'The portal lists no exams for this course yet.',
     },
     expiredMessage: 'Sign in to your university again to see its catalogue.',
+    heldMessage: 'The bot is using the portal right now. Try again after its attempt.',
     unavailableMessage: 'The portal isn’t answering as expected. Try again in a moment.',
   },
   target: {
@@ -99,7 +100,6 @@ export const registration = {
     },
     localHint:
       'Open Belfry a few minutes early. It reminds you 15 and 2 minutes before, and keeps the screen on.',
-    details: 'What the portal asks',
     slot: 'Exam slot',
     studyCode: 'Study programme (optional)',
     studyCodeHint: 'Only if you’re in more than one, for example 033 534.',
@@ -183,6 +183,7 @@ export const registration = {
     sessionValidDetail: 'Kept active until the attempt',
     targetFound: { course: 'Course found', group: 'Group found', exam: 'Exam found' },
     opensAt: 'opens at {{time}}',
+    opensLater: 'opens after this attempt ({{time}})',
     checkFailed: {
       device_check: 'Phone check failed',
       session_check: 'Session check failed',
@@ -249,8 +250,9 @@ export const registration = {
       'The server deletes your session. Your {{count}} Server Mode jobs will fail unless you allow access again.',
     confirm: 'Revoke',
     signIn: 'Sign in to {{portal}}',
+    signInFirst: 'Sign in to your university again, then allow access.',
     refusals: {
-      session_expired: 'Sign in to your university again, then allow access.',
+      session_expired: 'The portal doesn’t accept your session from the server. Use Local Mode.',
       portal_unavailable: 'The portal isn’t answering. Try again in a moment.',
       not_connected: 'This connection hasn’t synced yet. Try again in a moment.',
       not_supported: 'Server Mode isn’t available for this university.',

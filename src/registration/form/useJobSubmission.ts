@@ -1,0 +1,58 @@
+import type { ScheduleJobResponse, ScheduleRefusal } from '@belfry/core/model/jobCallables';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAccount } from '../../services/scopes';
+import { useAsyncAction } from '../../ui/useAsyncAction';
+import { getConnectionCollection } from '../../university/connectionCollection';
+import { useJob } from '../jobs';
+import type { JobForm, JobInput } from './jobForm';
+import { scheduleJob } from './scheduleJob';
+
+export interface JobSubmission {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** Also true when the job exists although the server's response was lost. */
+  isScheduled: boolean;
+  refusal: ScheduleRefusal | null;
+  /** The notice on automated registration, which precedes the first job at an institution. */
+  notice: { isVisible: boolean; onConfirm: () => void; onDismiss: () => void };
+}
+
+export function useJobSubmission(form: JobForm, jobId: string): JobSubmission {
+  const account = useAccount();
+  const connections = getConnectionCollection(account);
+  const jobExists = useJob(jobId) !== undefined;
+  const [response, setResponse] = useState<ScheduleJobResponse | null>(null);
+  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+
+  async function submitInput(input: JobInput): Promise<void> {
+    Keyboard.dismiss();
+    if (!connections.find(input.connectionId)?.automationNoticeAccepted)
+      return setIsNoticeVisible(true);
+    setResponse(await scheduleJob(account, jobId, input));
+  }
+
+  const { run: submit, isRunning: isSubmitting } = useAsyncAction(() => {
+    setResponse(null);
+    return form.handleSubmit(submitInput)();
+  });
+
+  function acceptNotice(): void {
+    connections.update(form.getValues('connectionId'), { automationNoticeAccepted: true });
+    setIsNoticeVisible(false);
+    submit();
+  }
+
+  return {
+    submit,
+    isSubmitting,
+    isScheduled: jobExists || response?.ok === true,
+    refusal: response?.ok === false ? response.refusal : null,
+    notice: {
+      isVisible: isNoticeVisible,
+      onConfirm: acceptNotice,
+      onDismiss: () => setIsNoticeVisible(false),
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import type { JobResult, RegistrationJob } from '@belfry/core/model/job';
+import type { Unsubscribe } from '@belfry/core/model/primitives';
+import type { JobRunner } from '@belfry/core/registration/JobRunner';
+import { runLocalJobs } from '@belfry/core/registration/runLocalJobs';
+import { SECOND_MS } from '@belfry/core/time/durations';
+
+import { combineUnsubscribes } from '../../services/combineUnsubscribes';
+import type { AccountScope } from '../../services/scopes';
+import { getThreadReservations } from '../../services/ThreadReservations';
+import { importPortals } from '../../university/imports/importQueue';
+import {
+  holdPortal,
+  readPortalSession,
+  savePortalSession,
+  verifyPortalSession,
+} from '../../university/portalSessions';
+import { listJobs } from '../jobs';
+import { toConnectedPortal, type RegistrationConnection } from '../registrationConnections';
+import { readPin } from './jobPins';
+import { reportEvent, reportResult } from './jobReports';
+
+/** Longer than a slow render, which would otherwise still be running at the opening. */
+const RESERVATION_LEAD_MS = 900;
+/** Covers the requests of one attempt, and limits how long the app's clocks stand still. */
+const RESERVATION_DURATION_MS = 3 * SECOND_MS;
+
+export interface PhoneRun {
+  connection: RegistrationConnection;
+  jobs: RegistrationJob[];
+  signal: AbortSignal;
+}
+
+interface RunRecorder extends Pick<JobRunner, 'onEvent' | 'onResult'> {
+  /** Runs the reports and the renders that were deferred. */
+  releaseThread: Unsubscribe;
+}
+
+/** Reports a run, and reserves the thread around each opening once the portal's clock is known. */
+function createRunRecorder(account: AccountScope, jobs: RegistrationJob[]): RunRecorder {
+  const reservations = getThreadReservations(account.services);
+  const releases: Unsubscribe[] = [];
+
+  function reserveOpening(openingMs: number): void {
+    const range = {
+      startsAt: openingMs - RESERVATION_LEAD_MS,
+      endsAt: openingMs + RESERVATION_DURATION_MS,
+    };
+    releases.push(reservations.reserveRange(range));
+  }
+
+  return {
+    releaseThread: combineUnsubscribes(releases),
+    onEvent: (jobId, event) => {
+      const job = jobs.find(({ id }) => id === jobId);
+      if (job && event.step === 'clock_sync') reserveOpening(job.runAt - (event.offsetMs ?? 0));
+      reservations.runOrDefer(() => reportEvent(account, jobId, event));
+    },
+    onResult: (jobId, result) => {
+      const isOffline =
+        result.reason === 'portal_unavailable' && !account.services.network.getState().isOnline;
+      const reported: JobResult = isOffline ? { ...result, reason: 'no_network' } : result;
+      reservations.runOrDefer(() => reportResult(account, jobId, reported));
+    },
+  };
+}
+
+/** Without a session it sends nothing, and the jobs stay open for a student who signs in again. */
+async function runWithSession(
+  account: AccountScope,
+  { connection, jobs, signal }: PhoneRun,
+  { onEvent, onResult }: RunRecorder,
+): Promise<void> {
+  const { clock, transport } = account.services;
+  const portal = toConnectedPortal(connection);
+  const verification = await verifyPortalSession(account, portal);
+  const session = await readPortalSession(account, portal);
+  if (session === null || (!verification.ok && verification.failure === 'session_expired')) return;
+
+  const updatedSession = await runLocalJobs({
+    jobs: await Promise.all(
+      jobs.map(async (job) => ({ ...job, pin: await readPin(account, job.id) })),
+    ),
+    registrationPortal: connection.registrationPortal,
+    timeZone: connection.institution.timeZone,
+    language: connection.portalLanguage,
+    session,
+    clock,
+    transport,
+    signal,
+    onEvent,
+    onResult,
+  });
+  await savePortalSession(account, portal, updatedSession);
+}
+
+/** Runs the jobs from the final check to their results, and imports a new registration. */
+export async function runOnPhone(account: AccountScope, run: PhoneRun): Promise<void> {
+  const portal = toConnectedPortal(run.connection);
+  const recorder = createRunRecorder(account, run.jobs);
+  const releasePortal = holdPortal(account, portal);
+  try {
+    await runWithSession(account, run, recorder);
+  } finally {
+    recorder.releaseThread();
+    releasePortal();
+  }
+  const hasRegistered = listJobs(account).some(
+    ({ id, state }) => state === 'succeeded' && run.jobs.some((job) => job.id === id),
+  );
+  if (hasRegistered) void importPortals(account, [portal]);
+}
