@@ -13,7 +13,7 @@ interface SelectRowProps<Value> extends Pick<ListRowProps, 'title' | 'icon'> {
 }
 
 /** A row that shows the selected option and opens a sheet with all of them. */
-export function SelectRow<Value extends string | number | null>({
+export function SelectRow<Value extends string | number | boolean | null>({
   options,
   value,
   onChange,
