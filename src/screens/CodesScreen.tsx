@@ -1,7 +1,21 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '../ui/Screen';
+import { CodesHeaderActions } from '../authenticator/list/CodesHeaderActions';
+import { CodesOverview } from '../authenticator/list/CodesOverview';
+import { VaultGate } from '../authenticator/vault/VaultGate';
+import { TabHeader } from '../ui/TabHeader';
 
 export function CodesScreen(): ReactNode {
-  return <ScrollScreen>{null}</ScrollScreen>;
+  const { t } = useTranslation();
+  const header = (
+    <TabHeader title={t('authenticator.title')} subtitle={t('authenticator.subtitle')}>
+      <CodesHeaderActions />
+    </TabHeader>
+  );
+  return (
+    <VaultGate header={header}>
+      {(vault) => <CodesOverview vault={vault} header={header} />}
+    </VaultGate>
+  );
 }
