@@ -6,6 +6,15 @@ import type { Institution, Portal } from '@belfry/core/model/institution';
 export const FEED_PORTAL_KIND = 'icalendar';
 /** The source of a picked .ics file. It has no connector and no session. */
 export const FILE_PORTAL_KIND = 'file';
+type CalendarKind = typeof FEED_PORTAL_KIND | typeof FILE_PORTAL_KIND;
+
+export function isCalendarKind(portalKind: string): portalKind is CalendarKind {
+  return portalKind === FEED_PORTAL_KIND || portalKind === FILE_PORTAL_KIND;
+}
+
+export function findCalendarKind({ institution }: Connection): CalendarKind | undefined {
+  return institution.portals.map(({ kind }) => kind).find(isCalendarKind);
+}
 
 export interface ConnectedPortal {
   connection: Connection;
@@ -39,4 +48,8 @@ export function getSignInConnector(portal: Portal): SignInConnector {
   const { signIn } = getConnector(portal);
   if (signIn === undefined) throw new Error(`Portal kind ${portal.kind} has no sign-in`);
   return signIn;
+}
+
+export function isPortalUrl(portal: Portal, url: string): boolean {
+  return URL.canParse(url) && new URL(url).origin === new URL(portal.baseUrl).origin;
 }

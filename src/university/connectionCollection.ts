@@ -30,6 +30,10 @@ export function useConnections(): Connection[] {
   return useStore(getConnectionCollection(useAccount()).store, useShallow(selectConnections));
 }
 
+export function useConnection(connectionId: string): Connection | undefined {
+  return useConnections().find(({ id }) => id === connectionId);
+}
+
 /** The connection that sets the time zone and the holidays. */
 export function findPrimaryConnection(account: AccountScope): Connection | undefined {
   const { preferences } = getProfileStore(account).getState();

@@ -14,6 +14,8 @@ export type SessionStatus = 'active' | 'expired' | 'signed_out' | 'skipped';
 export interface PortalStatus extends ConnectedPortal {
   sessionStatus: SessionStatus;
   isImporting: boolean;
+  /** True from a sign-in until its import has ended. */
+  awaitsImport: boolean;
   lastImportAt: number | null;
   importFailure: PortalFailure | null;
   importFailureCount: number;
@@ -46,6 +48,7 @@ export function usePortalStatuses(connections: Connection[]): PortalStatus[] {
       ...target,
       sessionStatus: getSessionStatus(target, state),
       isImporting: pendingImports[getPortalKey(target)] !== undefined,
+      awaitsImport: state?.isExpired === false && state.lastImportAttemptAt === null,
       lastImportAt: getLastImportAt(target),
       importFailure: state?.importFailure ?? null,
       importFailureCount: state?.importFailureCount ?? 0,

@@ -2,12 +2,14 @@ import type { Unsubscribe } from '@belfry/core/model/primitives';
 
 import { runInBackground } from '../services/runInBackground';
 import type { AccountScope, AccountTask } from '../services/scopes';
+import { watchInstitutions } from './connect/institutions';
 import { listConnectedPortals } from './connectedPortal';
 import { getConnectionCollection, listConnections } from './connectionCollection';
 import { startImportScheduler } from './imports/startImportScheduler';
 import { getLocalStateStore } from './sessions/portalStates';
+import { removeSessionKey } from './sessions/sessionKey';
 import { cancelSilentSignIn } from './sessions/silentSignIn';
-import { readStoredSession, removeSessionKey } from './sessions/storedSessions';
+import { readStoredSession } from './sessions/storedSessions';
 
 /** Signs this phone out of a connection that was removed on any phone. */
 function watchRemovedConnections(account: AccountScope): Unsubscribe {
@@ -37,5 +39,6 @@ function openSessions(account: AccountScope): Unsubscribe {
 export const universityTasks: AccountTask[] = [
   openSessions,
   watchRemovedConnections,
+  watchInstitutions,
   startImportScheduler,
 ];

@@ -49,6 +49,7 @@ export const university: typeof english = {
     step: '{{step}} von {{stepCount}}',
     privacy: 'Belfry liest und speichert dein Passwort nie.',
     verifying: 'Anmeldung wird geprüft …',
+    retryHint: 'Lade die Seite neu, um es noch einmal zu versuchen.',
     skip: '{{portal}} überspringen',
     done: 'Angemeldet. Deine Daten werden aktualisiert …',
   },
@@ -133,7 +134,6 @@ export const university: typeof english = {
   },
   detail: {
     listTitle: 'Unis',
-    title: 'Uni',
     portals: 'Quellen',
     primary: 'Haupt-Uni',
     unsupported: 'Für diese Uni nicht verfügbar: {{features}}.',

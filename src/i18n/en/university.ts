@@ -47,6 +47,7 @@ export const university = {
     step: '{{step}} of {{stepCount}}',
     privacy: 'Belfry never reads or stores your password.',
     verifying: 'Checking your sign-in…',
+    retryHint: 'Reload the page to try again.',
     skip: 'Skip {{portal}}',
     done: 'Signed in. Updating your data…',
   },
@@ -130,7 +131,6 @@ export const university = {
   },
   detail: {
     listTitle: 'Universities',
-    title: 'University',
     portals: 'Sources',
     primary: 'Primary',
     unsupported: 'Not available for this university: {{features}}.',

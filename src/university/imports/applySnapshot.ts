@@ -7,7 +7,7 @@ import { getCourseCollection } from '../../courses/courseCollection';
 import { getCourseworkCollection } from '../../coursework/courseworkCollection';
 import { presentPush } from '../../notifications/pushDelivery';
 import type { AccountScope } from '../../services/scopes';
-import { FEED_PORTAL_KIND, FILE_PORTAL_KIND, type ConnectedPortal } from '../connectedPortal';
+import { isCalendarKind, type ConnectedPortal } from '../connectedPortal';
 import { getConnectionCollection } from '../connectionCollection';
 import { isStillConnected, updateSyncedState } from '../sessions/portalStates';
 
@@ -34,7 +34,6 @@ export function applySnapshot(
   const courses = getCourseCollection(account);
   const events = getEventCollection(account);
   const coursework = getCourseworkCollection(account);
-  const isPersonal = [FEED_PORTAL_KIND, FILE_PORTAL_KIND].includes(portal.kind);
   const merge = mergeSnapshot({
     stored: {
       courses: [...courses.store.getState().records.values()],
@@ -44,7 +43,7 @@ export function applySnapshot(
     source: {
       institutionId: connection.institutionId,
       portalKind: portal.kind,
-      courseSource: isPersonal ? 'feed' : 'portal',
+      courseSource: isCalendarKind(portal.kind) ? 'feed' : 'portal',
     },
     userId: account.userId,
     snapshot,

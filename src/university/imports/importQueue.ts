@@ -51,6 +51,8 @@ async function runImport(account: AccountScope, queuedTarget: ConnectedPortal): 
   );
   // A merge blocks the JavaScript thread, which would delay the registration's timers.
   if (isAborted()) return;
+  // Opening the in-app browser cancels a silent sign-in, which is no failure of the portal.
+  if (!result.ok && isPortalHeld(account, target)) return;
   if (result.ok) applySnapshot(account, target, result.value, range);
   recordImportAttempt(account, target, result.ok ? null : result.failure);
 }

@@ -9,7 +9,7 @@ import { generateId } from '../../storage/generateId';
 import { getSignInConnector, type ConnectedPortal } from '../connectedPortal';
 import { createPhoneContext } from './createPhoneContext';
 import { findLocalState } from './portalStates';
-import type { VerifiedSession } from './sessionLifecycle';
+import { replaceSession, type VerifiedSession } from './sessionLifecycle';
 import { readStoredSession } from './storedSessions';
 
 /** The URL is unique, because a cached redirect would replay an old SAML request. */
@@ -77,6 +77,19 @@ export async function restoreBrowserSession(
     const url = getCookieUrl(target.portal, cookie);
     await browserCookies.setCookie(url, { httpOnly: true, ...attributes, ...cookie });
   }
+}
+
+/** Stores the browser's session if the portal changed its cookies, or the student signed in again. */
+export async function captureBrowserSession(
+  account: AccountScope,
+  target: ConnectedPortal,
+): Promise<void> {
+  const stored = await readStoredSession(account, target);
+  if (stored === null) return;
+  const cookies = await listPortalCookies(account.services.browserCookies, target.portal);
+  if (cookies.every((cookie) => includesCookie(stored.session.cookies, cookie))) return;
+  const result = await verifyBrowserSession(account, target);
+  if (result.ok) await replaceSession(account, target, result.value);
 }
 
 /** Leaves the identity provider's cookies, so that single sign-on still works. */

@@ -10,7 +10,7 @@ import {
   updateLocalState,
   updateSyncedState,
 } from './portalStates';
-import { writeStoredSession, type StoredSession } from './storedSessions';
+import { readStoredSession, writeStoredSession, type StoredSession } from './storedSessions';
 
 export interface VerifiedSession extends StoredSession {
   idleTimeoutMs: number | null;
@@ -54,6 +54,17 @@ export async function activateSession(
   if (wasExpired && !hasExpiredPortal(account, target.connection)) {
     await account.services.localNotifications.remove(getExpiryPushId(target.connection));
   }
+}
+
+/** Activates a session that the browser obtained by itself, and keeps the stored feed URL. */
+export async function replaceSession(
+  account: AccountScope,
+  target: ConnectedPortal,
+  verified: VerifiedSession,
+): Promise<void> {
+  const feedUrl = (await readStoredSession(account, target))?.session.values.feedUrl;
+  const values = { ...verified.session.values, ...(feedUrl === undefined ? {} : { feedUrl }) };
+  await activateSession(account, target, { ...verified, session: { ...verified.session, values } });
 }
 
 /** The portals of a university tend to expire together, so only the first one sends a push. */

@@ -3,17 +3,17 @@ import { SECOND_MS } from '@belfry/core/time/durations';
 import { createStore } from 'zustand/vanilla';
 
 import { memoizeByScope, type AccountScope } from '../../services/scopes';
-import { hasSignIn, type ConnectedPortal } from '../connectedPortal';
+import { getPortalKey, hasSignIn, type ConnectedPortal } from '../connectedPortal';
 import { createSerialQueue } from '../createSerialQueue';
 import { createEntryUrl, restoreBrowserSession } from './browserSessions';
-import { findLocalState } from './portalStates';
-import { activateSession, expireSession, type VerifiedSession } from './sessionLifecycle';
-import { readStoredSession } from './storedSessions';
+import { isHeldForRegistration, isPortalHeld } from './portalHolds';
+import { findLocalState, isStillConnected } from './portalStates';
+import { expireSession, replaceSession, type VerifiedSession } from './sessionLifecycle';
 
 const SIGN_IN_TIMEOUT_MS = 25 * SECOND_MS;
 
 export const SESSION_EXPIRED = { ok: false, failure: 'session_expired' } as const;
-export const UNREACHABLE = { ok: false, failure: 'unreachable' } as const;
+const UNREACHABLE = { ok: false, failure: 'unreachable' } as const;
 
 export interface SilentSignInRequest {
   target: ConnectedPortal;
@@ -35,6 +35,8 @@ async function signInSilently(
 ): Promise<PortalResult<VerifiedSession>> {
   if (!hasSignIn(target)) return SESSION_EXPIRED;
   await restoreBrowserSession(account, target);
+  const isOpenInBrowser = isPortalHeld(account, target) && !isHeldForRegistration(account, target);
+  if (isOpenInBrowser || !isStillConnected(account, target)) return UNREACHABLE;
   const store = getSilentSignInStore(account);
   const timer = setTimeout(() => cancelSilentSignIn(account), SIGN_IN_TIMEOUT_MS);
   const result = await new Promise<PortalResult<VerifiedSession>>((finish) => {
@@ -45,9 +47,11 @@ async function signInSilently(
   return result;
 }
 
-/** An unfinished sign-in is a connection error, and says nothing about the session. */
-export function cancelSilentSignIn(account: AccountScope): void {
-  getSilentSignInStore(account).getState().request?.finish(UNREACHABLE);
+/** Ends the sign-in to `target`, or to any portal, as a connection error and not as an expiry. */
+export function cancelSilentSignIn(account: AccountScope, target?: ConnectedPortal): void {
+  const { request } = getSilentSignInStore(account).getState();
+  if (request === null || (target && getPortalKey(target) !== getPortalKey(request.target))) return;
+  request.finish(UNREACHABLE);
 }
 
 /** Tries single sign-on once. If that needs the student, the session becomes expired. */
@@ -55,16 +59,9 @@ export async function renewSession(
   account: AccountScope,
   target: ConnectedPortal,
 ): Promise<PortalResult<unknown>> {
-  const stored = await readStoredSession(account, target);
-  if (stored === null || findLocalState(account, target)?.isExpired) return SESSION_EXPIRED;
+  if (findLocalState(account, target)?.isExpired !== false) return SESSION_EXPIRED;
   const result = await getSignInQueue(account)(() => signInSilently(account, target));
-  if (result.ok) {
-    const { session } = result.value;
-    const { feedUrl } = stored.session.values;
-    const values = feedUrl === undefined ? session.values : { ...session.values, feedUrl };
-    await activateSession(account, target, { ...result.value, session: { ...session, values } });
-  } else if (result.failure === 'session_expired') {
-    expireSession(account, target);
-  }
+  if (result.ok) await replaceSession(account, target, result.value);
+  else if (result.failure === 'session_expired') expireSession(account, target);
   return result;
 }

@@ -1,17 +1,15 @@
-import { decryptText, encryptText } from '@belfry/core/crypto/secretBox';
 import { portalSessionSchema } from '@belfry/core/portal/session';
 import { z } from 'zod';
 
-import { memoizeByScope, type AccountScope } from '../../services/scopes';
-import { createSecureKey, readSecureKey } from '../../storage/secureKeys';
+import type { AccountScope } from '../../services/scopes';
 import { getPortalKey, type ConnectedPortal } from '../connectedPortal';
-import { createSerialQueue } from '../createSerialQueue';
 import {
   findLocalState,
   getLocalStateStore,
   isStillConnected,
   NO_IMPORT_ATTEMPT,
 } from './portalStates';
+import { decryptWithSessionKey, encryptWithSessionKey } from './sessionKey';
 
 const storedSessionSchema = z.object({
   session: portalSessionSchema,
@@ -22,56 +20,37 @@ const storedSessionSchema = z.object({
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
-/** Two concurrent writes must not each create a key. */
-const getKeyQueue = memoizeByScope((_account: AccountScope) => createSerialQueue());
-
-function getKeyName(account: AccountScope): string {
-  return `portalSessionKey.${account.userId}`;
-}
-
-/** A session whose key is gone, as after a restored backup, is removed and reads as null. */
-export function readStoredSession(
+/** A session that can no longer be decrypted is removed, and reads as null. */
+export async function readStoredSession(
   account: AccountScope,
   target: ConnectedPortal,
 ): Promise<StoredSession | null> {
-  return getKeyQueue(account)(async () => {
-    const state = findLocalState(account, target);
-    if (state === undefined) return null;
-    const key = await readSecureKey(account.services.secureStore, getKeyName(account));
-    const text = key === null ? null : decryptText(state.encryptedSession, key);
-    if (text !== null) return storedSessionSchema.parse(JSON.parse(text));
-    getLocalStateStore(account).removeRecords([state.id]);
-    return null;
-  });
+  const state = findLocalState(account, target);
+  if (state === undefined) return null;
+  const text = await decryptWithSessionKey(account, state.encryptedSession);
+  if (text !== null) return storedSessionSchema.parse(JSON.parse(text));
+  getLocalStateStore(account).removeRecords([state.id]);
+  return null;
 }
 
-export function writeStoredSession(
+export async function writeStoredSession(
   account: AccountScope,
   target: ConnectedPortal,
   stored: StoredSession,
 ): Promise<void> {
-  const { secureStore } = account.services;
-  return getKeyQueue(account)(async () => {
-    if (!isStillConnected(account, target)) return;
-    const key =
-      (await readSecureKey(secureStore, getKeyName(account))) ??
-      (await createSecureKey(secureStore, getKeyName(account)));
-    getLocalStateStore(account).putRecords([
-      {
-        id: getPortalKey(target),
-        connectionId: target.connection.id,
-        isExpired: false,
-        idleTimeoutMs: null,
-        sessionExpiresAt: null,
-        ...NO_IMPORT_ATTEMPT,
-        ...findLocalState(account, target),
-        encryptedSession: encryptText(JSON.stringify(stored), key),
-        hasFeedUrl: stored.session.values.feedUrl !== undefined,
-      },
-    ]);
-  });
-}
-
-export function removeSessionKey(account: AccountScope): Promise<void> {
-  return getKeyQueue(account)(() => account.services.secureStore.removeItem(getKeyName(account)));
+  if (!isStillConnected(account, target)) return;
+  const encryptedSession = await encryptWithSessionKey(account, JSON.stringify(stored));
+  getLocalStateStore(account).putRecords([
+    {
+      id: getPortalKey(target),
+      connectionId: target.connection.id,
+      isExpired: false,
+      idleTimeoutMs: null,
+      sessionExpiresAt: null,
+      ...NO_IMPORT_ATTEMPT,
+      ...findLocalState(account, target),
+      encryptedSession,
+      hasFeedUrl: stored.session.values.feedUrl !== undefined,
+    },
+  ]);
 }

@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@belfry/core/time/durations';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '../../services/scopes';
+import type { PageFailure, PageFields } from '../../services/university';
+
+const FIRST_RESPONSE_TIMEOUT_MS = 20 * SECOND_MS;
+/** Both platforms report about 0.1 until a response arrives. */
+const MIN_RESPONSE_PROGRESS = 0.2;
+
+export interface BrowserPage {
+  /** Changes when the WebView must be recreated. */
+  viewKey: number;
+  initialUrl: string;
+  url: string;
+  canGoBack: boolean;
+  progress: number;
+  hasLoaded: boolean;
+  fields: PageFields | null;
+  failure: PageFailure | null;
+}
+
+interface BrowserPageControl {
+  page: BrowserPage;
+  updatePage: (changes: Partial<BrowserPage>) => void;
+  /** Recreates the WebView at a new result of `createStartUrl`. */
+  restartPage: () => void;
+}
+
+function createPage(url: string, viewKey: number): BrowserPage {
+  const loadState = { progress: 0, hasLoaded: false, fields: null, failure: null };
+  return { ...loadState, viewKey, initialUrl: url, url, canGoBack: false };
+}
+
+export function useBrowserPage(createStartUrl: () => string): BrowserPageControl {
+  const { network } = useServices();
+  const [page, setPage] = useState(() => createPage(createStartUrl(), 0));
+  const updatePage = (changes: Partial<BrowserPage>): void =>
+    setPage((current) => ({ ...current, ...changes }));
+  const restartPage = (): void => setPage(createPage(createStartUrl(), page.viewKey + 1));
+
+  const handleTimeout = useEffectEvent(() => updatePage({ failure: 'unreachable' }));
+  const isLoading = page.failure === null && !page.hasLoaded && page.progress > 0;
+  const awaitsResponse = isLoading && page.progress < MIN_RESPONSE_PROGRESS;
+  useEffect(() => {
+    if (!awaitsResponse) return undefined;
+    const timer = setTimeout(handleTimeout, FIRST_RESPONSE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [awaitsResponse]);
+
+  const handleNetworkChange = useEffectEvent((isOnline: boolean) => {
+    if (isOnline && page.failure !== null) restartPage();
+  });
+  useEffect(() => network.subscribe(({ isOnline }) => handleNetworkChange(isOnline)), [network]);
+
+  return { page, updatePage, restartPage };
+}
