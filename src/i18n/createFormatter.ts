@@ -1,7 +1,13 @@
 import type { Language, TimeRange } from '@belfry/core/model/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@belfry/core/time/durations';
-import { countDaysBetween, getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
-import { toWallTimeMs } from '@belfry/core/time/wallTime';
+import {
+  addLocalDays,
+  countDaysBetween,
+  getLocalDate,
+  getWeekStart,
+  type LocalDate,
+} from '@belfry/core/time/localDate';
+import { getOffsetMs, toWallTimeMs } from '@belfry/core/time/wallTime';
 import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
@@ -21,9 +27,13 @@ export interface Formatter {
   formatDate: (date: LocalDate, style: DateStyle) => string;
   /** "Today", "Tomorrow", "Yesterday", or "Fri 15 Jan"; with the year when it is far away. */
   formatRelativeDay: (epochMs: number, nowMs: number) => string;
+  /** "Week 2": the ISO week that holds most of the phone's week around `date`. */
+  formatWeek: (date: LocalDate) => string;
   formatTime: (epochMs: number) => string;
   formatTimeWithSeconds: (epochMs: number) => string;
   formatWallTime: (wallTimeMs: number) => string;
+  /** "09" or "9 AM". */
+  formatHour: (hour: number) => string;
   formatTimeRange: (range: TimeRange) => string;
   /** "45 min" or "1 h 15 min", rounded up to a minute. */
   formatDuration: (durationMs: number) => string;
@@ -31,6 +41,8 @@ export interface Formatter {
   formatAge: (epochMs: number, nowMs: number) => string;
   /** "Vienna time". */
   formatZoneName: () => string;
+  /** True when the phone's clock shows another time at `epochMs`. */
+  differsFromPhoneZone: (epochMs: number) => boolean;
 }
 
 export function createFormatter(
@@ -39,6 +51,7 @@ export function createFormatter(
 ): Formatter {
   const { language, timeZone, deviceLocale } = settings;
   const datePatterns = getDatePatterns(language, deviceLocale.regionCode);
+  const hourPattern = deviceLocale.uses24HourClock ? 'HH' : 'h a';
   const timePattern = deviceLocale.uses24HourClock ? 'HH:mm' : 'h:mm a';
   const secondsPattern = deviceLocale.uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss a';
 
@@ -56,6 +69,11 @@ export function createFormatter(
     if (dayCount === 1) return t('common.tomorrow');
     if (dayCount === -1) return t('common.yesterday');
     return formatDate(date, Math.abs(dayCount) > 180 ? 'shortWithYear' : 'shortWithWeekday');
+  }
+
+  function formatWeek(date: LocalDate): string {
+    const middleDate = addLocalDays(getWeekStart(date, deviceLocale.firstWeekday), 3);
+    return t('calendar.weekNumber', { number: formatDate(middleDate, 'isoWeek') });
   }
 
   function formatDuration(durationMs: number): string {
@@ -79,13 +97,17 @@ export function createFormatter(
     ...settings,
     formatDate,
     formatRelativeDay,
+    formatWeek,
     formatTime,
     formatDuration,
     formatAge,
     formatTimeWithSeconds: (epochMs) =>
       applyPattern(toWallTimeMs(epochMs, timeZone), secondsPattern),
     formatWallTime: (wallTimeMs) => applyPattern(wallTimeMs, timePattern),
+    formatHour: (hour) => applyPattern(hour * HOUR_MS, hourPattern),
     formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
+    differsFromPhoneZone: (epochMs) =>
+      getOffsetMs(epochMs, timeZone) !== getOffsetMs(epochMs, deviceLocale.timeZone),
     formatZoneName: () =>
       t('common.zoneName', { city: timeZone.replace(/^.*\//, '').replaceAll('_', ' ') }),
   };
