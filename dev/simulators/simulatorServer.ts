@@ -48,10 +48,14 @@ function takeFault(faults: Fault[], request: SimulatorRequest): Fault | undefine
   return index === -1 ? undefined : faults.splice(index, 1)[0];
 }
 
-/** Serves `handleRequest` behind a simulated network, clock and faults. */
+/**
+ * Serves `handleRequest` behind a simulated network, clock and faults. `onResponse` also receives a
+ * fault's response.
+ */
 export async function startSimulatorServer(
   handleRequest: (request: SimulatorRequest) => SimulatorResponse | Promise<SimulatorResponse>,
   options: ListenOptions,
+  onResponse?: (request: SimulatorRequest, response: SimulatorResponse) => void,
 ): Promise<SimulatorServer> {
   const conditions: NetworkConditions = { roundTripMs: 0, jitterMs: 0, clockOffsetMs: 0 };
   const faults: Fault[] = [];
@@ -81,6 +85,7 @@ export async function startSimulatorServer(
       const response = fault?.response ?? (await handleRequest(request));
       if (response === 'reset') incoming.socket.destroy();
       if (response === 'reset' || response === 'hang') return;
+      onResponse?.(request, response);
 
       const date = new Date(getPortalTimeMs()).toUTCString();
       await simulateTransit(conditions, 0.5);
