@@ -1,30 +1,43 @@
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import type { Readable } from 'node:stream';
-import { createGunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 
 import { PortalError } from '@belfry/core/portal/PortalError';
 import type { PortalTransport, TransportResponse } from '@belfry/core/portal/transport';
 
 const DEFAULT_HEADERS = { Accept: '*/*', 'Accept-Encoding': 'gzip', 'User-Agent': 'Belfry' };
 
-function readBody(response: IncomingMessage, maxResponseBytes: number): Promise<string> {
-  const isCompressed = response.headers['content-encoding'] === 'gzip';
-  const stream: Readable = isCompressed ? response.pipe(createGunzip()) : response;
+function createSizeError(maxResponseBytes: number): PortalError {
+  return new PortalError('response_too_large', `Body exceeds maxResponseBytes ${maxResponseBytes}`);
+}
+
+function readBytes(response: IncomingMessage, maxResponseBytes: number): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
     let byteCount = 0;
     response.on('error', reject);
-    stream.on('error', reject);
-    stream.on('end', () => resolve(new TextDecoder().decode(Buffer.concat(chunks))));
-    stream.on('data', (chunk: Buffer) => {
+    response.on('end', () => resolve(Buffer.concat(chunks)));
+    response.on('data', (chunk: Buffer) => {
       chunks.push(chunk);
       byteCount += chunk.length;
-      if (byteCount <= maxResponseBytes) return;
-      const message = `Body exceeds maxResponseBytes ${maxResponseBytes}`;
-      stream.destroy(new PortalError('response_too_large', message));
+      if (byteCount > maxResponseBytes) reject(createSizeError(maxResponseBytes));
     });
   });
+}
+
+function decompressBytes(bytes: Buffer, maxResponseBytes: number): Buffer {
+  try {
+    return gunzipSync(bytes, { maxOutputLength: maxResponseBytes });
+  } catch (error) {
+    throw error instanceof RangeError ? createSizeError(maxResponseBytes) : error;
+  }
+}
+
+async function readBody(response: IncomingMessage, maxResponseBytes: number): Promise<string> {
+  const bytes = await readBytes(response, maxResponseBytes);
+  // A HEAD response or a redirect can announce an encoding and have no body.
+  const isCompressed = response.headers['content-encoding'] === 'gzip' && bytes.length > 0;
+  return new TextDecoder().decode(isCompressed ? decompressBytes(bytes, maxResponseBytes) : bytes);
 }
 
 function toTransportResponse(response: IncomingMessage, body: string): TransportResponse {

@@ -3,6 +3,7 @@ import {
   reportLocalJobContract,
   scheduleJobContract,
 } from '@belfry/core/model/jobCallables';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
@@ -35,8 +36,9 @@ export function createRegistrationFunctions(serverServices: ServerServices): Fun
       reportLocalJob(services, userId, report),
     ),
     dispatchDueJobs: onSchedule('* * * * *', () => dispatchDueJobs(services)),
-    runJobBatch: onTaskDispatched<ConnectionTask>(TASK_OPTIONS, ({ data }) =>
-      runJobBatch(services, data),
-    ),
+    runJobBatch: onTaskDispatched<ConnectionTask>(TASK_OPTIONS, async ({ data }) => {
+      await runJobBatch(services, data);
+      logger.info(`runJobBatch ended with peakMemoryKb ${process.resourceUsage().maxRSS}`);
+    }),
   };
 }

@@ -54,7 +54,8 @@ async function reserveJob(
   if (existing?.exists) throw new HttpsError('already-exists', `jobId ${jobId} is in use`);
   if (!user?.exists) return { ok: false, refusal: 'not_connected' };
 
-  const openJobs = await transaction.get(queryOpenJobs(firestore).where('userId', '==', userId));
+  // Every reservation writes the user document, so its lock already covers this query.
+  const openJobs = await queryOpenJobs(firestore).where('userId', '==', userId).get();
   const refusal = findScheduleRefusal(job, {
     credits: Number(user.get('credits')),
     openJobs: parseJobs(openJobs),

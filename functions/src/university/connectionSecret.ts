@@ -9,7 +9,7 @@ const connectionSecretSchema = z.object({
   /** Distinguishes this session from one that replaces it. */
   authorizedAt: epochMsSchema,
   idleTimeoutMs: z.number(),
-  /** When `maintainSession` is due. */
+  /** When `maintainSessions` is due for this session. */
   maintainAt: epochMsSchema,
   isImportRequested: z.boolean(),
   /** The worker that runs the connection's jobs. */

@@ -7,8 +7,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { createCallable, type FunctionGroup } from '../createCallable';
 import type { ServerServices } from '../ServerServices';
 import { authorizeServerAccess } from './authorizeServerAccess';
-import { maintainSession } from './maintainSession';
-import { processConnections } from './processConnections';
+import { maintainSessions } from './maintainSessions';
 import { revokeServerAccess } from './revokeServerAccess';
 import {
   createSessionServices,
@@ -16,6 +15,9 @@ import {
   TASK_OPTIONS,
   type ConnectionTask,
 } from './SessionServices';
+
+/** Spreads out the imports that follow a popular opening, to spare the portal. */
+const MAINTENANCE_OPTIONS = { ...TASK_OPTIONS, rateLimits: { maxConcurrentDispatches: 3 } };
 
 export function createUniversityFunctions(serverServices: ServerServices): FunctionGroup {
   const services = createSessionServices(serverServices);
@@ -28,10 +30,8 @@ export function createUniversityFunctions(serverServices: ServerServices): Funct
     revokeServerAccess: createCallable(revokeServerAccessContract, (userId, request) =>
       revokeServerAccess(services, userId, request),
     ),
-    maintainSessions: onTaskDispatched<ConnectionTask>(TASK_OPTIONS, ({ data }) =>
-      processConnections(data.connectionIds, (connectionId) =>
-        maintainSession(services, connectionId),
-      ),
+    maintainSessions: onTaskDispatched<ConnectionTask>(MAINTENANCE_OPTIONS, ({ data }) =>
+      maintainSessions(services, data),
     ),
   };
 }

@@ -11,6 +11,15 @@ import { updateConnection } from './connectionStore';
 import type { ServerSession } from './serverSession';
 import type { SessionServices } from './SessionServices';
 
+async function readRecords<Value>(
+  collection: CollectionReference,
+  userId: string,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const { docs } = await collection.where('userId', '==', userId).get();
+  return docs.map((document) => schema.parse(document.data()));
+}
+
 function writeChanges<Value extends { id: string }>(
   transaction: Transaction,
   collection: CollectionReference,
@@ -40,37 +49,34 @@ export async function importSnapshot(
   const courses = firestore.collection(`users/${userId}/courses`);
   const events = firestore.collection('events');
   const coursework = firestore.collection('coursework');
-  const changeCount = await firestore.runTransaction(async (transaction) => {
-    async function readRecords<Value>(
-      collection: CollectionReference,
-      schema: z.ZodType<Value>,
-    ): Promise<Value[]> {
-      const { docs } = await transaction.get(collection.where('userId', '==', userId));
-      return docs.map((document) => schema.parse(document.data()));
-    }
-
-    if (!(await transaction.get(firestore.doc(`users/${userId}`))).exists) return 0;
-    const merge = mergeSnapshot({
-      stored: {
-        courses: await readRecords(courses, courseRecordSchema),
-        events: await readRecords(events, eventRecordSchema),
-        coursework: await readRecords(coursework, courseworkRecordSchema),
-      },
-      source: { institutionId, portalKind: context.portal.kind, courseSource: 'portal' },
-      snapshot,
-      userId,
-      range,
-      nowMs,
-    });
+  const merge = mergeSnapshot({
+    stored: {
+      courses: await readRecords(courses, userId, courseRecordSchema),
+      events: await readRecords(events, userId, eventRecordSchema),
+      coursework: await readRecords(coursework, userId, courseworkRecordSchema),
+    },
+    source: { institutionId, portalKind: context.portal.kind, courseSource: 'portal' },
+    snapshot,
+    userId,
+    range,
+    nowMs,
+  });
+  // The records are not locked: like a phone's, these writes are patches of the imported fields.
+  await firestore.runTransaction(async (transaction) => {
+    const [user, current] = await transaction.getAll(
+      firestore.doc(`users/${userId}`),
+      firestore.doc(`connections/${connection.id}`),
+    );
+    if (!user?.exists || current?.get('deleted') || !current?.get('serverAuthorized')) return;
     writeChanges(transaction, courses, merge.courses);
     writeChanges(transaction, events, merge.events);
     writeChanges(transaction, coursework, merge.coursework);
     updateConnection(firestore, transaction, connection.id, {
       'serverSession.lastImportAt': nowMs,
     });
-    return merge.announcements.length;
   });
 
+  const changeCount = merge.announcements.length;
   if (changeCount === 0) return;
   const id = `import_changes_${connection.id}_${nowMs}`;
   await push.send(userId, { type: 'import_changes', id, changeCount });

@@ -6,13 +6,14 @@ import * as logger from 'firebase-functions/logger';
 import { listConnectionJobs } from '../registration/jobQueries';
 import { importSnapshot } from './importSnapshot';
 import { replaceSchedule } from './maintenanceSchedule';
+import { processConnections } from './processConnections';
 import {
   markSessionExpired,
   openServerSession,
   saveActiveSession,
   type ServerSession,
 } from './serverSession';
-import type { SessionServices } from './SessionServices';
+import type { ConnectionTask, SessionServices } from './SessionServices';
 
 /** A session is kept alive while a Server Mode job is due within this time. */
 const KEEP_ALIVE_LEAD_MS = WEEK_MS;
@@ -76,11 +77,8 @@ async function runMaintenance(
   return refreshSession(services, session, isImportRequested);
 }
 
-/** Keeps the server's session alive and imports with it. A duplicate task does nothing. */
-export async function maintainSession(
-  services: SessionServices,
-  connectionId: string,
-): Promise<void> {
+/** Moving `maintainAt` claims the work, so a duplicate task does nothing. */
+async function maintainSession(services: SessionServices, connectionId: string): Promise<void> {
   const { firestore, clock } = services;
   const startMs = clock.getNowMs();
   const retryAt = startMs + RETRY_DELAY_MS;
@@ -99,5 +97,12 @@ export async function maintainSession(
     connectionId,
     { maintainAt: startMs + delayMs, isImportRequested: false },
     ({ maintainAt }) => maintainAt === retryAt,
+  );
+}
+
+/** Keeps the server's sessions alive, and imports with them. */
+export function maintainSessions(services: SessionServices, task: ConnectionTask): Promise<void> {
+  return processConnections(task.connectionIds, (connectionId) =>
+    maintainSession(services, connectionId),
   );
 }
