@@ -83,7 +83,6 @@ export function handleRequest(
   const response =
     routeRequest({ state, session, request, parameters }, path) ??
     createRedirect(identityProvider.getSignInUrl(`${origin}${BASE_PATH}${TICKET_PATH}`));
-  if (response.status === 500) state.sessions.delete(session.id);
   if (resumedSession) return response;
   return {
     ...response,

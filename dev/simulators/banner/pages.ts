@@ -7,7 +7,7 @@ import { SECOND_MS } from '@belfry/core/time/durations';
 import { createHtmlResponse, renderPage, type SimulatorResponse } from '../http';
 import type { RouteContext } from './state';
 
-/** The router ends the session that receives this response. */
+/** Any HTTP 500 ends the session that receives it. */
 export const SERVER_ERROR = createHtmlResponse(renderPage('Internal Server Error', ''), 500);
 
 /** For use as the response of a fault. */

@@ -23,6 +23,10 @@ export function listSetCookieHeaders(session: Session): string[] {
   );
 }
 
+export function endSession({ sessions }: BannerState, { cookies }: SimulatorRequest): void {
+  sessions.delete(cookies.get(SESSION_COOKIE_NAME) ?? '');
+}
+
 /** Finds the request's session and restarts its idle timer. */
 export function resumeSession(
   { sessions, settings }: BannerState,

@@ -4,7 +4,7 @@ import { createDemoSections } from './demoSections';
 import { createDemoTerms } from './demoTerms';
 import { handleRequest } from './handleRequest';
 import { SUBMIT_PATH } from './registrationRoutes';
-import { createSession, listCookies } from './sessions';
+import { createSession, endSession, listCookies } from './sessions';
 import { createDefaultSettings, type BannerSettings } from './settings';
 import {
   BASE_PATH,
@@ -47,6 +47,9 @@ export async function startBannerSimulator(
   const server = await startSimulatorServer(
     (request) => handleRequest(state, options.identityProvider, request),
     options,
+    (request, response) => {
+      if (response.status === 500) endSession(state, request);
+    },
   );
   return {
     ...server,

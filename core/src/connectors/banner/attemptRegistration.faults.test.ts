@@ -92,6 +92,15 @@ it('does not read a staged row as a registration', async ({ banner, context }) =
   expect(await readEnrolment(context, REQUEST)).toBe('none');
 });
 
+it('fails to read the enrolment after a 500 has ended the session', async ({ banner, context }) => {
+  addFault(banner, '/batch', { status: 500 }, true);
+  await getAttemptReason(context);
+
+  await expect(readEnrolment(context, REQUEST)).rejects.toMatchObject({
+    failure: 'session_expired',
+  });
+});
+
 it('reads the enrolment when no term is open in the session', async ({ context }) => {
   expect(await readEnrolment(context, createRequest('202720:CS:240:30342'))).toBe('registered');
 });
