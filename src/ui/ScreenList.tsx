@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 
 import { SPACING } from '../theme/metrics';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl, type Refresh } from './useRefreshControl';
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   refresh?: Refresh;
 }
 
