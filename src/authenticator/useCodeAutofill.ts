@@ -1,14 +1,12 @@
-import { getActivePlan } from '@belfry/core/model/user';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useProfile } from '../account/profile';
 import { useDevice } from '../services/scopes';
 import { showToast } from '../ui/toast';
 import { useAsyncAction } from '../ui/useAsyncAction';
-import { useNowMs } from '../ui/useNowMs';
 import { copyCode } from './copyCode';
+import { useActivePlan } from './useActivePlan';
 import { linkHost, useEntries, type AuthEntry } from './vault/entries';
 import { getVault, type UnlockedVault } from './vault/Vault';
 
@@ -36,8 +34,7 @@ export function useCodeAutofill({ host, onFill }: AutofillTarget): CodeAutofill 
   const device = useDevice();
   const vault = getVault(device);
   const vaultState = useStore(vault.store);
-  const nowMs = useNowMs();
-  const canFill = useProfile((profile) => getActivePlan(profile, nowMs) !== 'free');
+  const canFill = useActivePlan() !== 'free';
   const linkedEntries = useEntries().filter((entry) => entry.linkedHosts.includes(host));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isMounted = useRef(false);

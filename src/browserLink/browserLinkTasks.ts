@@ -1,3 +1,4 @@
 import type { AccountTask } from '../services/scopes';
+import { startCodeRequestListener } from './codeRequests';
 
-export const browserLinkTasks: AccountTask[] = [];
+export const browserLinkTasks: AccountTask[] = [startCodeRequestListener];

@@ -21,7 +21,6 @@ export const browserLink: typeof english = {
   },
   list: {
     title: 'Gekoppelte Browser',
-    usage: '{{activeCount}} von {{maxCount}}',
     pairedAt: 'Gekoppelt: {{day}}',
     options: 'Optionen für {{name}}',
     planEnded: 'Dein Tarif ist abgelaufen',
@@ -66,6 +65,7 @@ export const browserLink: typeof english = {
       'Kopple nur einen Browser, vor dem du sitzt, und nie einen QR-Code, den dir jemand geschickt hat.',
     name: 'Name des Browsers',
     invalidName: 'Gib einen Namen mit bis zu {{length}} Zeichen ein.',
+    duplicateName: 'Ein anderer gekoppelter Browser heißt schon so.',
     submit: 'Diesen Browser koppeln',
   },
   revoke: {
@@ -87,6 +87,7 @@ export const browserLink: typeof english = {
     decline: 'Ablehnen',
     sending: 'Wird gesendet …',
     sent: 'Code an {{name}} gesendet',
+    offline: 'Die Anfrage erscheint hier, sobald Belfry wieder verbunden ist.',
     endedTitle: 'Diese Anfrage ist beendet',
   },
   refusals: {
@@ -97,7 +98,7 @@ export const browserLink: typeof english = {
     not_paired: 'Dieser Browser ist nicht mehr gekoppelt.',
     inactive: 'Dein aktueller Tarif umfasst diesen Browser nicht.',
     unverified:
-      'Dieser Browser wurde mit einem anderen Handy gekoppelt. Entkopple ihn und kopple ihn neu.',
+      'An Browser, die mit einem anderen Handy gekoppelt wurden, kann dieses Handy nichts senden. Entkopple sie und kopple sie neu.',
     request_ended:
       'Die Anfrage wurde beantwortet, abgebrochen oder ist abgelaufen. Frag in der Erweiterung neu an.',
   },

@@ -18,7 +18,6 @@ export const browserLink = {
   },
   list: {
     title: 'Paired browsers',
-    usage: '{{activeCount}} of {{maxCount}}',
     pairedAt: 'Paired: {{day}}',
     options: 'Options for {{name}}',
     planEnded: 'Your plan has ended',
@@ -60,6 +59,7 @@ export const browserLink = {
     confirmMessage: 'Pair only a browser that’s in front of you, never a QR code someone sent you.',
     name: 'Browser name',
     invalidName: 'Enter a name of up to {{length}} characters.',
+    duplicateName: 'Another paired browser has this name.',
     submit: 'Pair this browser',
   },
   revoke: {
@@ -81,6 +81,7 @@ export const browserLink = {
     decline: 'Decline',
     sending: 'Sending…',
     sent: 'Code sent to {{name}}',
+    offline: 'The request appears here as soon as Belfry is connected again.',
     endedTitle: 'This request has ended',
   },
   refusals: {
@@ -89,7 +90,8 @@ export const browserLink = {
     already_used: 'That QR code was already used. Open the extension and start pairing again.',
     not_paired: 'That browser is no longer paired.',
     inactive: 'Your current plan doesn’t cover that browser.',
-    unverified: 'That browser was paired with another phone. Revoke it and pair it again.',
+    unverified:
+      'This phone can’t send codes to a browser that was paired with another phone. Revoke it and pair it again.',
     request_ended:
       'The request was answered, cancelled or timed out. Ask again from the extension.',
   },
