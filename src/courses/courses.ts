@@ -10,6 +10,7 @@ import { deriveShortName } from './deriveShortName';
 export interface Course extends CourseFields, Omit<CourseRecord, 'fields' | 'overrides'> {
   /** The student's own short name, or one derived from the title. */
   shortName: string;
+  customShortName: string | null;
 }
 
 /** Iterates in title order. It includes hidden courses, and no deleted ones. */
@@ -17,7 +18,12 @@ export type CoursesById = ReadonlyMap<string, Course>;
 
 const resolveCourse = memoizeByScope((record: CourseRecord): Course => {
   const fields = resolveFields(record);
-  return { ...record, ...fields, shortName: record.shortName ?? deriveShortName(fields.title) };
+  return {
+    ...record,
+    ...fields,
+    customShortName: record.shortName,
+    shortName: record.shortName ?? deriveShortName(fields.title),
+  };
 });
 
 /** The result keeps its identity while `records` does, and a course while its record does. */

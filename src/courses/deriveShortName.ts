@@ -2,7 +2,7 @@ const MAX_UNABBREVIATED_LENGTH = 6;
 const MAX_INITIAL_COUNT = 4;
 
 const STOP_WORD = /^(a|an|and|for|in|of|on|the|to|with|das|der|des|die|für|im|mit|und|von|zur?)$/i;
-const SEQUENCE_NUMBER = /^(\d{1,2}|I{1,3}|IV|VI{0,3})$/;
+const SEQUENCE_NUMBER = /^([A-C]?\d{1,2}|I{1,3}|IV|VI{0,3})$/;
 /** "Statistics" reads better as "STAT" than as "STA". */
 const CONSONANT_CLUSTER_PREFIX = /^[b-df-hj-np-tv-z]{2}[aeiouy][a-z]/i;
 

@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { CourseworkItem } from './coursework';
-import { toggleDone } from './toggleDone';
+import { toggleDone } from './undoableActions';
 
 export function DoneCheckbox({ item }: { item: CourseworkItem }): ReactNode {
   const account = useAccount();

@@ -8,7 +8,7 @@ import { memoizeByScope, useAccount, type AccountScope } from '../services/scope
 import { getCourseworkCollection } from './courseworkCollection';
 
 /** A quiz or assignment with the student's edits applied. */
-export type CourseworkItem = CourseworkFields & Omit<CourseworkRecord, 'fields' | 'overrides'>;
+export type CourseworkItem = CourseworkFields & Omit<CourseworkRecord, 'fields'>;
 
 type CourseworkRecords = ReadonlyMap<string, CourseworkRecord>;
 

@@ -4,12 +4,13 @@ import { countDaysBetween, getLocalDate } from '@belfry/core/time/localDate';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '../i18n/createFormatter';
+import type { Tone } from '../theme/tones';
 import { isOverdue, type CourseworkItem } from './coursework';
 
 const CHANGE_MARK_DURATION_MS = 3 * DAY_MS;
 const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
-export interface DeadlineLabel {
+interface DeadlineLabel {
   text: string;
   /** Null for a deadline that is not urgent. */
   tone: 'danger' | 'warning' | null;
@@ -59,4 +60,41 @@ export function findRecentChange(
 ): CourseworkChange | null {
   const isRecent = change !== null && nowMs < change.detectedAt + CHANGE_MARK_DURATION_MS;
   return isRecent && !done ? change : null;
+}
+
+/** "Moved from Fri 15 Jan, 18:00", or the notice of a new deadline; null without a recent change. */
+export function describeChange(
+  item: CourseworkItem,
+  { t, formatter, nowMs }: DeadlineContext,
+): string | null {
+  const change = findRecentChange(item, nowMs);
+  if (change === null) return null;
+  const { previousDueAt, detectedAt } = change;
+  if (previousDueAt === null) {
+    return t('coursework.detail.new', { age: formatter.formatAge(detectedAt, nowMs) });
+  }
+  return t('coursework.detail.moved', {
+    day: formatter.formatDate(getLocalDate(previousDueAt, formatter.timeZone), 'shortWithWeekday'),
+    time: formatter.formatTime(previousDueAt),
+  });
+}
+
+/** "Done", "2 days late", "5 h left" or "3 days left"; null for an open item without a deadline. */
+export function describeProgress(
+  { done, dueAt }: CourseworkItem,
+  { t, formatter, nowMs }: DeadlineContext,
+): { label: string; tone: Tone } | null {
+  if (done) return { label: t('coursework.statuses.done'), tone: 'success' };
+  if (dueAt === null) return null;
+  const remainingMs = dueAt - nowMs;
+  if (remainingMs <= 0) return { label: formatLateness(t, -remainingMs), tone: 'danger' };
+  if (remainingMs < DAY_MS) {
+    const roundedMs = remainingMs < HOUR_MS ? remainingMs : remainingMs - (remainingMs % HOUR_MS);
+    const duration = formatter.formatDuration(roundedMs);
+    return { label: t('coursework.detail.timeLeft', { duration }), tone: 'danger' };
+  }
+  return {
+    label: t('coursework.detail.daysLeft', { count: Math.floor(remainingMs / DAY_MS) }),
+    tone: remainingMs < 2 * DAY_MS ? 'warning' : 'neutral',
+  };
 }

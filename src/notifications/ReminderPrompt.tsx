@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
@@ -23,7 +23,7 @@ const getPromptStore = memoizeByScope((account: AccountScope) =>
 );
 
 /** Explains reminders before the system asks for permission, until granted or dismissed. */
-export function ReminderPrompt({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function ReminderPrompt(): ReactNode {
   const { t } = useTranslation();
   const promptStore = getPromptStore(useAccount());
   const { isDismissed } = useStore(promptStore);
@@ -35,7 +35,7 @@ export function ReminderPrompt({ style }: { style?: StyleProp<ViewStyle> }): Rea
 
   const isBlocked = permission === 'blocked';
   return (
-    <Card style={style}>
+    <Card>
       <View style={styles.row}>
         <IconTile icon="notifications-outline" />
         <View style={styles.texts}>

@@ -1,4 +1,3 @@
-import { getOffsetMs } from '@belfry/core/time/wallTime';
 import type { TFunction } from 'i18next';
 
 import { getEventTitle, joinDetails } from '../calendar/eventText';
@@ -24,10 +23,9 @@ function formatOccurrence(cause: ReminderCause, firesAt: number, formatter: Form
   const day = formatter.formatRelativeDay(occursAt, firesAt);
   if (cause.source !== 'deadlines' && cause.record.allDay) return day;
   const text = `${day}, ${formatter.formatTime(occursAt)}`;
-  const isDeviceTime =
-    getOffsetMs(occursAt, formatter.timeZone) ===
-    getOffsetMs(occursAt, formatter.deviceLocale.timeZone);
-  return isDeviceTime ? text : `${text} (${formatter.formatZoneName()})`;
+  return formatter.differsFromPhoneZone(occursAt)
+    ? `${text} (${formatter.formatZoneName()})`
+    : text;
 }
 
 function getCauseTitle({ source, record }: ReminderCause, t: TFunction): string {

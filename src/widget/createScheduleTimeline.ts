@@ -1,6 +1,5 @@
 import type { CourseColor } from '@belfry/core/model/course';
 import { addLocalDays, getDayRange, getLocalDate } from '@belfry/core/time/localDate';
-import { getOffsetMs } from '@belfry/core/time/wallTime';
 import type { TFunction } from 'i18next';
 
 import { selectUpcomingEvents, type CalendarEvent } from '../calendar/events';
@@ -61,7 +60,7 @@ function describeNextDay(
   { t, formatter }: TextContext,
   nowMs: number,
 ): Omit<WidgetEntry, 'startsAt'> | null {
-  const { timeZone, deviceLocale } = formatter;
+  const { timeZone } = formatter;
   const remainingEvents = events.filter(({ endsAt }) => endsAt > nowMs);
   if (remainingEvents[0] === undefined) return null;
 
@@ -70,11 +69,10 @@ function describeNextDay(
   const dayEvents = remainingEvents.filter(({ startsAt }) => startsAt < dayRange.endsAt);
   const overflowCount = dayEvents.length - VISIBLE_EVENT_COUNT;
   const followingEvent = overflowCount < 0 ? remainingEvents[dayEvents.length] : undefined;
-  const isDeviceTime = getOffsetMs(dayMs, timeZone) === getOffsetMs(dayMs, deviceLocale.timeZone);
   return {
     heading: formatter.formatRelativeDay(dayMs, nowMs),
     headingDetail: joinDetails([
-      !isDeviceTime && formatter.formatZoneName(),
+      formatter.differsFromPhoneZone(dayMs) && formatter.formatZoneName(),
       overflowCount > 0 && t('widget.moreEvents', { eventCount: overflowCount }),
     ]),
     events: dayEvents.slice(0, VISIBLE_EVENT_COUNT).map(({ content }) => content),
