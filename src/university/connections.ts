@@ -17,6 +17,7 @@ import {
   getConnectionCollection,
   listConnections,
 } from './connectionCollection';
+import { waitForFirstPulls } from './imports/applySnapshot';
 
 /** The result is not stored until `saveConnection`. */
 export function createConnection(
@@ -89,6 +90,7 @@ export async function removeConnection(
       connectionId: connection.id,
     });
   }
+  await waitForFirstPulls(account);
   const { courses, events, coursework } = listImportedIds(account, connection);
   getConnectionCollection(account).update(connection.id, { deleted: true, portals: {} });
   getEventCollection(account).applyChanges(events.map(createDeletion));

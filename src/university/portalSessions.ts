@@ -27,7 +27,7 @@ type PortalOperation<Value> = (context: PortalContext) => Promise<Value>;
 
 const getPortalQueues = memoizeByScope((_account: AccountScope) => new Map<string, SerialQueue>());
 
-function runExclusively<Value>(
+export function runExclusively<Value>(
   account: AccountScope,
   target: ConnectedPortal,
   task: () => Promise<Value>,

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 
+import { combineUnsubscribes } from '../services/combineUnsubscribes';
 import { runInBackground } from '../services/runInBackground';
 import type { AccountScope, AccountTask } from '../services/scopes';
 import { watchInstitutions } from './connect/institutions';
@@ -33,7 +34,13 @@ function openSessions(account: AccountScope): Unsubscribe {
   for (const target of listConnections(account).flatMap(listConnectedPortals)) {
     runInBackground(logger, 'Reading a session', readStoredSession(account, target));
   }
-  return () => cancelSilentSignIn(account);
+  return combineUnsubscribes([
+    // A suspended page makes no progress, and would look as if it waited for the student.
+    account.services.appState.subscribe(({ status }) => {
+      if (status === 'background') cancelSilentSignIn(account);
+    }),
+    () => cancelSilentSignIn(account),
+  ]);
 }
 
 export const universityTasks: AccountTask[] = [

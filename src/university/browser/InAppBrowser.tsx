@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CodeAutofillBar } from '../../authenticator/CodeAutofillBar';
 import { useServices } from '../../services/scopes';
 import type { PortalWebViewHandle } from '../../services/university';
 import { createStyles } from '../../theme/createStyles';
@@ -16,6 +17,7 @@ import { BrowserHeader } from './BrowserHeader';
 import { PageFailureState } from './PageFailureState';
 import { useBrowserPage } from './useBrowserPage';
 import { useBrowserSessions } from './useBrowserSessions';
+import { parseWebUrl } from './webAddress';
 
 const PROGRESS_BAR_HEIGHT = 3;
 
@@ -40,6 +42,7 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
   const sessionStatus = useBrowserSessions(page.url);
   const openApp = useAsyncAction(links.openExternalUrl);
   const isPageShown = sessionStatus === 'ready' && page.failure === null;
+  const currentUrl = parseWebUrl(page.url);
   const canGoBack = isPageShown && page.canGoBack;
 
   // Android's Back button dispatches GO_BACK; Close and the iOS swipe dispatch POP.
@@ -66,9 +69,9 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
       />
     </BrowserHeader>
   );
-  const footer = <>{props.footer}</>;
+  // An empty footer keeps the page clear of the home indicator.
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={props.footer ?? <View />}>
       <View style={styles.progress}>
         {isPageShown && page.progress < 1 && (
           <ProgressBar fraction={page.progress} height={PROGRESS_BAR_HEIGHT} />
@@ -107,6 +110,13 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
           />
         )}
       </View>
+      {isPageShown && currentUrl !== null && (
+        <CodeAutofillBar
+          host={currentUrl.host}
+          hasCodeField={page.fields?.origin === currentUrl.origin && page.fields.hasCodeField}
+          onFill={(code) => webView.current?.fillCode(code, currentUrl.origin)}
+        />
+      )}
     </Screen>
   );
 }

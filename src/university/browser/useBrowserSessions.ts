@@ -10,6 +10,7 @@ import {
   type ConnectedPortal,
 } from '../connectedPortal';
 import { listConnections } from '../connectionCollection';
+import { runExclusively } from '../portalSessions';
 import { captureBrowserSession, restoreBrowserSession } from '../sessions/browserSessions';
 import { addHold, getHoldStore, isHeldForRegistration } from '../sessions/portalHolds';
 import { cancelSilentSignIn } from '../sessions/silentSignIn';
@@ -32,7 +33,8 @@ async function restoreSessions(account: AccountScope): Promise<void> {
 async function captureSessions(account: AccountScope, visitedUrls: string[]): Promise<void> {
   for (const target of listAvailablePortals(account)) {
     const wasVisited = visitedUrls.some((url) => isPortalUrl(target.portal, url));
-    if (wasVisited) await captureBrowserSession(account, target);
+    if (wasVisited)
+      await runExclusively(account, target, () => captureBrowserSession(account, target));
   }
 }
 

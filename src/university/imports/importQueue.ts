@@ -8,7 +8,7 @@ import { getConnector, getPortalKey, type ConnectedPortal } from '../connectedPo
 import { getConnectionCollection } from '../connectionCollection';
 import { createSerialQueue } from '../createSerialQueue';
 import { runWithPortal } from '../portalSessions';
-import { isHeldForRegistration, isPortalHeld } from '../sessions/portalHolds';
+import { canWorkOnPortal, isHeldForRegistration } from '../sessions/portalHolds';
 import { findLocalState, updateLocalState } from '../sessions/portalStates';
 import { applySnapshot, waitForFirstPulls } from './applySnapshot';
 import { canImport } from './importSchedule';
@@ -39,7 +39,7 @@ async function runImport(account: AccountScope, queuedTarget: ConnectedPortal): 
   const connection = getConnectionCollection(account).find(queuedTarget.connection.id);
   if (connection === undefined) return;
   const target = { ...queuedTarget, connection };
-  if (!canImport(findLocalState(account, target)) || isPortalHeld(account, target)) return;
+  if (!canImport(findLocalState(account, target)) || !canWorkOnPortal(account, target)) return;
 
   const range = getImportRange(account.services.clock.getNowMs());
   const isAborted = (): boolean => isHeldForRegistration(account, target);
@@ -51,8 +51,8 @@ async function runImport(account: AccountScope, queuedTarget: ConnectedPortal): 
   );
   // A merge blocks the JavaScript thread, which would delay the registration's timers.
   if (isAborted()) return;
-  // Opening the in-app browser cancels a silent sign-in, which is no failure of the portal.
-  if (!result.ok && isPortalHeld(account, target)) return;
+  // Closing the app, losing the network or opening the browser is no failure of the portal.
+  if (!result.ok && !canWorkOnPortal(account, target)) return;
   if (result.ok) applySnapshot(account, target, result.value, range);
   recordImportAttempt(account, target, result.ok ? null : result.failure);
 }

@@ -7,7 +7,7 @@ import type { AccountScope } from '../../services/scopes';
 import { getPortalKey, listConnectedPortals, type ConnectedPortal } from '../connectedPortal';
 import { listConnections } from '../connectionCollection';
 import { renewTimedOutSession } from '../portalSessions';
-import { getHoldStore, isPortalHeld } from '../sessions/portalHolds';
+import { canWorkOnPortal, getHoldStore } from '../sessions/portalHolds';
 import { findLocalState } from '../sessions/portalStates';
 import { importPortals } from './importQueue';
 import { hasSessionTimedOut, isImportDue } from './importSchedule';
@@ -22,8 +22,7 @@ export function startImportScheduler(account: AccountScope): Unsubscribe {
   let isStopped = false;
 
   function canUsePortal(target: ConnectedPortal): boolean {
-    const isOpen = !isStopped && appState.getState().status !== 'background';
-    return isOpen && network.getState().isOnline && !isPortalHeld(account, target);
+    return !isStopped && canWorkOnPortal(account, target);
   }
 
   function isRenewalDue(target: ConnectedPortal): boolean {

@@ -24,8 +24,8 @@ function includesCookie(cookies: PortalCookie[], cookie: Omit<PortalCookie, 'pat
 }
 
 /** A cookie without a path gets that of the first, and so shortest, URL that carries it. */
-export async function listPortalCookies(
-  browserCookies: Pick<BrowserCookies, 'listCookies'>,
+async function listPortalCookies(
+  browserCookies: BrowserCookies,
   portal: Portal,
 ): Promise<(BrowserCookie & PortalCookie)[]> {
   const cookies: (BrowserCookie & PortalCookie)[] = [];

@@ -27,6 +27,13 @@ export function isHeldForRegistration(account: AccountScope, target: ConnectedPo
   );
 }
 
+/** Only `background` counts as closed: iOS reports `inactive` while Control Centre is open. */
+export function canWorkOnPortal(account: AccountScope, target: ConnectedPortal): boolean {
+  const { appState, network } = account.services;
+  const isOpen = appState.getState().status !== 'background';
+  return isOpen && network.getState().isOnline && !isPortalHeld(account, target);
+}
+
 export function isPortalHeld(account: AccountScope, target: ConnectedPortal): boolean {
   const { holds } = getHoldStore(account).getState();
   return holds.some(({ owner }) => owner === 'browser') || isHeldForRegistration(account, target);
