@@ -5,6 +5,7 @@ import { DAY_MS } from '@belfry/core/time/durations';
 import { useStore } from 'zustand';
 
 import { getCourseCollection } from '../courses/courseCollection';
+import { findCourse, selectCourses, type CoursesById } from '../courses/courses';
 import { memoizeByScope, useAccount, type AccountScope } from '../services/scopes';
 import { getEventCollection } from './eventCollection';
 
@@ -17,11 +18,10 @@ export interface CalendarEvent
   color: CourseColor;
 }
 
-export function resolveEvent(record: EventRecord, courses: CourseRecords): CalendarEvent {
+export function resolveEvent(record: EventRecord, courses: CoursesById): CalendarEvent {
   const { id, source, sourceId, seriesId, change } = record;
   const fields = resolveFields(record);
-  const courseRecord = courses.get(fields.courseId ?? '');
-  const course = courseRecord?.deleted ? undefined : courseRecord;
+  const course = findCourse(courses, fields.courseId);
   return Object.assign(fields, {
     id,
     source,
@@ -29,17 +29,18 @@ export function resolveEvent(record: EventRecord, courses: CourseRecords): Calen
     seriesId,
     change,
     courseId: course?.id ?? null,
-    title: fields.title || (course ? resolveFields(course).title : ''),
+    title: fields.title || (course?.title ?? ''),
     color: course?.color ?? 'slate',
   });
 }
 
 /** The events that are neither deleted nor hidden, ordered by start. Includes cancelled ones. */
-export function selectEvents(records: EventRecords, courses: CourseRecords): CalendarEvent[] {
+export function selectEvents(records: EventRecords, courseRecords: CourseRecords): CalendarEvent[] {
+  const courses = selectCourses(courseRecords);
   return [...records.values()]
     .filter((record) => !record.deleted && !record.hidden)
     .map((record) => resolveEvent(record, courses))
-    .filter((event) => !courses.get(event.courseId ?? '')?.hidden)
+    .filter((event) => !findCourse(courses, event.courseId)?.hidden)
     .sort((first, second) => first.startsAt - second.startsAt);
 }
 

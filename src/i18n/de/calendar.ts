@@ -14,6 +14,7 @@ export const calendar: typeof english = {
   eventCount_one: '{{count}} Termin',
   eventCount_other: '{{count}} Termine',
   dueCount: '{{count}} fällig',
+  showAll: 'Alle {{count}}',
   moreCount: '+{{count}}',
   inDays_one: 'In {{count}} Tag',
   inDays_other: 'In {{count}} Tagen',
@@ -21,12 +22,26 @@ export const calendar: typeof english = {
   holiday: 'Feiertag',
   zoneNotice: 'Angezeigt in {{zone}}. Dort ist es jetzt {{time}}.',
   empty: {
-    title: 'Verbinde deine Universität oder trag einen Termin ein',
-    message: 'Kurse, Prüfungen und Abgaben stehen dann hier, auch offline.',
-    connectedTitle: 'Dein Kalender ist noch leer',
-    connectedMessage:
-      'Deine Termine erscheinen, sobald deine Universität sie einträgt. Du kannst eigene hinzufügen.',
+    unconnected: {
+      title: 'Verbinde deine Universität oder trag einen Termin ein',
+      message: 'Kurse, Prüfungen und Abgaben stehen dann hier, auch offline.',
+    },
+    neverImported: {
+      title: 'Dein Stundenplan fehlt noch',
+      message: 'Schließ die Verbindung zu deiner Universität ab, um ihn zu importieren.',
+    },
+    failed: {
+      title: 'Dein Stundenplan wurde nicht geladen',
+      message: 'Der Import ist fehlgeschlagen, daher können hier Termine fehlen.',
+    },
+    imported: {
+      title: 'Nichts geplant',
+      message: 'Deine Termine erscheinen, sobald deine Universität sie einträgt.',
+    },
     day: 'An diesem Tag steht nichts an',
+    addEvent: 'Termin eintragen',
+    importAgain: 'Noch einmal versuchen',
+    openConnection: 'Verbindung abschließen',
   },
   event: {
     untitled: 'Termin ohne Titel',
@@ -90,7 +105,7 @@ export const calendar: typeof english = {
     repeat: 'Wiederholen',
     repeats: { never: 'Nie', weekly: 'Jede Woche', fortnightly: 'Alle 2 Wochen' },
     repeatUntil: 'Bis',
-    scopeTitle: 'Änderungen speichern für',
+    scopeTitle: 'Ändern',
     added_one: 'Termin hinzugefügt',
     added_other: '{{count}} Termine hinzugefügt',
     errors: {
@@ -103,10 +118,11 @@ export const calendar: typeof english = {
   },
   hidden: {
     title: 'Ausgeblendet',
-    course: 'Kurs',
+    course: 'Ganzer Kurs',
     restore: 'Einblenden',
     restoreItem: '{{title}} einblenden',
     restored: 'Wieder in deinem Kalender',
+    openCalendar: 'Kalender öffnen',
     emptyTitle: 'Nichts ist ausgeblendet',
     emptyMessage:
       'Öffne einen importierten Termin, um ihn, seine Serie oder den ganzen Kurs auszublenden.',

@@ -1,3 +1,20 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  settings: 'Einstellungen',
+  now: 'Jetzt',
+  next: 'Als Nächstes',
+  timeLeft: 'noch {{duration}}',
+  startsIn: 'in {{duration}}',
+  freeDay: 'Heute hast du frei',
+  dayOver: 'Fertig für heute',
+  nextEvent: 'Nächster Termin: {{day}}, {{time}}',
+  nothingNext: 'Genieß die freie Zeit.',
+  upNext: 'Demnächst',
+  calendar: 'Kalender',
+  dueSoon: 'Fällig in 7 Tagen',
+  changes: 'Änderungen',
+  newRoom: 'Jetzt in {{room}}',
+  showFewer: 'Weniger',
+  nextExam: 'Nächste Prüfung',
+};

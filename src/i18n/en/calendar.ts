@@ -12,6 +12,7 @@ export const calendar = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
   dueCount: '{{count}} due',
+  showAll: 'All {{count}}',
   moreCount: '+{{count}}',
   inDays_one: 'In {{count}} day',
   inDays_other: 'In {{count}} days',
@@ -19,11 +20,26 @@ export const calendar = {
   holiday: 'Public holiday',
   zoneNotice: 'Shown in {{zone}}. It’s {{time}} there now.',
   empty: {
-    title: 'Connect your university or add an event',
-    message: 'Classes, exams and deadlines show up here, even offline.',
-    connectedTitle: 'Nothing in your calendar yet',
-    connectedMessage: 'Your classes appear once your university lists them. You can add your own.',
+    unconnected: {
+      title: 'Connect your university or add an event',
+      message: 'Classes, exams and deadlines show up here, even offline.',
+    },
+    neverImported: {
+      title: 'Your timetable isn’t here yet',
+      message: 'Finish connecting your university to import it.',
+    },
+    failed: {
+      title: 'Your timetable didn’t load',
+      message: 'The import failed, so your classes may be missing here.',
+    },
+    imported: {
+      title: 'Nothing is scheduled',
+      message: 'Your classes appear as soon as your university lists them.',
+    },
     day: 'Nothing planned for this day',
+    addEvent: 'Add an event',
+    importAgain: 'Try again',
+    openConnection: 'Finish connecting',
   },
   event: {
     untitled: 'Untitled event',
@@ -87,7 +103,7 @@ export const calendar = {
     repeat: 'Repeat',
     repeats: { never: 'Never', weekly: 'Every week', fortnightly: 'Every 2 weeks' },
     repeatUntil: 'Until',
-    scopeTitle: 'Save changes to',
+    scopeTitle: 'Change',
     added_one: 'Event added',
     added_other: '{{count}} events added',
     errors: {
@@ -100,10 +116,11 @@ export const calendar = {
   },
   hidden: {
     title: 'Hidden items',
-    course: 'Course',
+    course: 'Whole course',
     restore: 'Restore',
     restoreItem: 'Restore {{title}}',
     restored: 'Back in your calendar',
+    openCalendar: 'Open calendar',
     emptyTitle: 'Nothing is hidden',
     emptyMessage: 'Open an imported event to hide it, its series or its whole course.',
   },

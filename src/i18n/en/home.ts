@@ -1,1 +1,18 @@
-export const home = {};
+export const home = {
+  settings: 'Settings',
+  now: 'Now',
+  next: 'Next',
+  timeLeft: '{{duration}} left',
+  startsIn: 'in {{duration}}',
+  freeDay: 'No classes today',
+  dayOver: 'Done for today',
+  nextEvent: 'Next: {{day}}, {{time}}',
+  nothingNext: 'Enjoy the free time.',
+  upNext: 'Up next',
+  calendar: 'Calendar',
+  dueSoon: 'Due in 7 days',
+  changes: 'Changes',
+  newRoom: 'Now in {{room}}',
+  showFewer: 'Show fewer',
+  nextExam: 'Next exam',
+};
