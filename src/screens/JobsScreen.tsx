@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../navigation/types';
+import { ServerAccessRows } from '../registration/access/ServerAccessRows';
 import { CreditBalance } from '../registration/CreditBalance';
 import { useDrafts } from '../registration/form/drafts';
 import { JobPullState } from '../registration/JobPullState';
@@ -63,6 +64,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
       )}
       {jobs.some(isJobOpen) && <NotificationWarning />}
       <JobSections jobs={jobs} drafts={drafts} />
+      <ServerAccessRows />
     </ScrollScreen>
   );
 }

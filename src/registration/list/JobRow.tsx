@@ -23,15 +23,13 @@ export function JobRow({ job, onPress }: { job: RegistrationJob; onPress: () => 
   const isPhoneZone = formatter.timeZone === formatter.deviceLocale.timeZone;
   const lines = [isPhoneZone ? runTime : `${runTime} · ${formatter.formatZoneName()}`];
   if (job.result !== null) lines.push(t(`registration.reasons.${job.result.reason}`));
-  const status = hasProblem
-    ? t('registration.readiness.actionNeeded')
-    : t(`registration.states.${job.state}`);
+  if (hasProblem) lines.push(t('registration.readiness.actionNeeded'));
   return (
     <ListRow
       title={job.targetTitle}
       subtitle={lines.join('\n')}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<Pill label={status} tone={tone} />}
+      trailing={<Pill label={t(`registration.states.${job.state}`)} tone={tone} />}
       onPress={onPress}
     />
   );

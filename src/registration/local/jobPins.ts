@@ -1,4 +1,3 @@
-import { decryptText, encryptText } from '@belfry/core/crypto/secretBox';
 import type { RegistrationJob } from '@belfry/core/model/job';
 import { epochMsSchema, type Unsubscribe } from '@belfry/core/model/primitives';
 import { isJobOpen } from '@belfry/core/registration/jobStates';
@@ -6,7 +5,7 @@ import { z } from 'zod';
 
 import { memoizeByScope, type AccountScope } from '../../services/scopes';
 import { createRecordStore } from '../../storage/createRecordStore';
-import { createSecureKey, readSecureKey } from '../../storage/secureKeys';
+import { decryptWithSessionKey, encryptWithSessionKey } from '../../university/sessions/sessionKey';
 import { listJobs, subscribeToJobs } from '../jobs';
 
 /** The PINs of Local Mode jobs, by job id. They never leave the phone, except to the portal. */
@@ -17,27 +16,18 @@ const getPinStore = memoizeByScope((account: AccountScope) =>
   }),
 );
 
-function getKeyName(account: AccountScope): string {
-  return `jobPinKey.${account.userId}`;
-}
-
 export async function storePin(
   account: AccountScope,
   { id, runAt }: Pick<RegistrationJob, 'id' | 'runAt'>,
   pin: string,
 ): Promise<void> {
-  const { secureStore } = account.services;
-  const keyName = getKeyName(account);
-  const key =
-    (await readSecureKey(secureStore, keyName)) ?? (await createSecureKey(secureStore, keyName));
-  getPinStore(account).putRecords([{ id, runAt, encryptedPin: encryptText(pin, key) }]);
+  const encryptedPin = await encryptWithSessionKey(account, pin);
+  getPinStore(account).putRecords([{ id, runAt, encryptedPin }]);
 }
 
 export async function readPin(account: AccountScope, jobId: string): Promise<string | null> {
   const record = getPinStore(account).getState().records.get(jobId);
-  if (record === undefined) return null;
-  const key = await readSecureKey(account.services.secureStore, getKeyName(account));
-  return key === null ? null : decryptText(record.encryptedPin, key);
+  return record === undefined ? null : decryptWithSessionKey(account, record.encryptedPin);
 }
 
 /** A PIN without a job is kept until its `runAt`, because the job can still be pulled. */
@@ -52,7 +42,6 @@ function removeUnusedPins(account: AccountScope): void {
 }
 
 export function startPinCleanup(account: AccountScope): Unsubscribe {
-  account.signOutHandlers.push(() => account.services.secureStore.removeItem(getKeyName(account)));
   removeUnusedPins(account);
   return subscribeToJobs(account, () => removeUnusedPins(account));
 }
