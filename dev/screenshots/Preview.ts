@@ -84,8 +84,13 @@ export class Preview {
     await this.page.getByTestId(`tab-${name}`).click();
   }
 
+  /** In a browser, React Navigation follows the history and ignores the `links` service. */
   async openLink(url: string): Promise<void> {
-    await this.page.evaluate((link) => window.belfry.links.emitLink(link), url);
+    const path = url.replace('belfry://', '/');
+    await this.page.evaluate((historyPath) => {
+      history.pushState(null, '', historyPath);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
