@@ -1,4 +1,5 @@
 import type { CallableContract } from '@belfry/core/model/callable';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
@@ -13,7 +14,7 @@ export type FunctionGroup = Record<string, unknown>;
 /** Wraps `handleRequest` with the sign-in check and the contract's request validation. */
 export function createCallable<Request, Response>(
   contract: CallableContract<Request, Response>,
-  handleRequest: (userId: string, request: Request) => Promise<Response>,
+  handleRequest: (userId: string, request: Request, token: DecodedIdToken) => Promise<Response>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Response>> {
   return onCall(options, ({ auth, data }) => {
@@ -22,6 +23,6 @@ export function createCallable<Request, Response>(
     }
     const request = contract.requestSchema.safeParse(data);
     if (!request.success) throw new HttpsError('invalid-argument', z.prettifyError(request.error));
-    return handleRequest(auth.uid, request.data);
+    return handleRequest(auth.uid, request.data, auth.token);
   });
 }
