@@ -1,6 +1,13 @@
-import type { FunctionGroup } from '../createCallable';
-import type { ServerServices } from '../ServerServices';
+import { redeemReceiptContract } from '@belfry/core/model/products';
 
-export function createBillingFunctions(_services: ServerServices): FunctionGroup {
-  return {};
+import { createCallable, type FunctionGroup } from '../createCallable';
+import type { ServerServices } from '../ServerServices';
+import { redeemReceipt } from './redeemReceipt';
+
+export function createBillingFunctions(services: ServerServices): FunctionGroup {
+  return {
+    redeemReceipt: createCallable(redeemReceiptContract, (userId, { receipt }) =>
+      redeemReceipt(services, userId, receipt),
+    ),
+  };
 }
