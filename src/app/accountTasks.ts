@@ -1,3 +1,4 @@
+import { startDeletionWatch } from '../account/deleteAccount';
 import { startProfileSync } from '../account/profile';
 import { getAttendanceCollection } from '../attendance/attendanceCollection';
 import { billingTasks } from '../billing/billingTasks';
@@ -10,6 +11,7 @@ import { startPushDelivery } from '../notifications/pushDelivery';
 import { reminderTasks } from '../notifications/reminderTasks';
 import { registrationTasks } from '../registration/registrationTasks';
 import type { AccountTask } from '../services/scopes';
+import { startLocaleSync } from '../settings/startLocaleSync';
 import { getConnectionCollection } from '../university/connectionCollection';
 import { universityTasks } from '../university/universityTasks';
 import { widgetTasks } from '../widget/widgetTasks';
@@ -17,6 +19,8 @@ import { widgetTasks } from '../widget/widgetTasks';
 export const ACCOUNT_TASKS: AccountTask[] = [
   (account) => account.outbox.start(),
   startProfileSync,
+  startLocaleSync,
+  startDeletionWatch,
   (account) => getConnectionCollection(account).startSync(),
   (account) => getCourseCollection(account).startSync(),
   (account) => getEventCollection(account).startSync(),

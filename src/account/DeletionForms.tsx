@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { EmailAuthProvider, type AuthCredential } from 'firebase/auth';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useDevice, type DeviceScope } from '../services/scopes';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { showToast } from '../ui/toast';
+import { useAsyncAction } from '../ui/useAsyncAction';
+import { createAccountSchemas } from './accountSchemas';
+import { deleteAccount } from './deleteAccount';
+import { requestPasswordReset } from './signIn';
+import { useAuthAction } from './useAuthAction';
+
+async function deleteAndNotify(device: DeviceScope, credential: AuthCredential): Promise<void> {
+  await deleteAccount(device, credential);
+  showToast(device.i18n.t('settings.deletion.done'));
+}
+
+export function PasswordDeletionForm({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ password: createAccountSchemas(t).password })),
+    defaultValues: { password: '' },
+  });
+  const deletion = useAuthAction(
+    handleSubmit(({ password }) =>
+      deleteAndNotify(device, EmailAuthProvider.credential(email, password)),
+    ),
+  );
+  const reset = useAsyncAction(async () => {
+    await requestPasswordReset(device, email);
+    showToast(t('settings.deletion.resetSent', { email }));
+  });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('account.password')}
+        isSecret
+        autoComplete="current-password"
+      />
+      {deletion.errorMessage !== null && <Banner tone="danger" message={deletion.errorMessage} />}
+      <Button
+        variant="danger"
+        label={t('settings.deletion.submit')}
+        isLoading={deletion.isRunning}
+        onPress={deletion.run}
+      />
+      <Button
+        variant="text"
+        isCompact
+        label={t('account.signIn.forgotPassword')}
+        isLoading={reset.isRunning}
+        onPress={reset.run}
+      />
+    </>
+  );
+}
+
+export function PlatformDeletionForm(): ReactNode {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { provider, requestCredential } = device.services.platformSignIn;
+  const deletion = useAuthAction(async () => {
+    const result = await requestCredential();
+    if (result !== null) await deleteAndNotify(device, result.credential);
+  });
+  return (
+    <>
+      {deletion.errorMessage !== null && <Banner tone="danger" message={deletion.errorMessage} />}
+      <Button
+        variant="danger"
+        icon={`logo-${provider}`}
+        label={t('settings.deletion.submitWithPlatform')}
+        isLoading={deletion.isRunning}
+        onPress={deletion.run}
+      />
+    </>
+  );
+}
