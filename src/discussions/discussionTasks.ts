@@ -1,3 +1,11 @@
 import type { AccountTask } from '../services/scopes';
+import { startDraftUploads } from './composer/draftAttachments';
+import { startPostQueue } from './queue/postQueue';
+import { startVotePull, startVoteQueue } from './queue/votes';
 
-export const discussionTasks: AccountTask[] = [];
+export const discussionTasks: AccountTask[] = [
+  startPostQueue,
+  startVoteQueue,
+  startVotePull,
+  startDraftUploads,
+];

@@ -18,12 +18,16 @@ export interface LiveStatus {
 export interface LiveDocuments<Value> extends LiveStatus {
   /** The latest result, also one from an earlier run of the app. Undefined before the first. */
   values: Value[] | undefined;
+  /** False while `values` is a stored result, or that of another source with the same key. */
+  isCurrent: boolean;
 }
 
 /** `source` must be memoized. Null listens to nothing. */
 export function useLiveDocuments<Value>(source: LiveSource<Value> | null): LiveDocuments<Value> {
   const account = useAccount();
-  const [failure, setFailure] = useState<{ key: string; error: unknown } | null>(null);
+  const [outcome, setOutcome] = useState<{ source: LiveSource<Value>; error: unknown } | null>(
+    null,
+  );
   const [retryCount, setRetryCount] = useState(0);
   const { data: values } = useQuery<Value[]>({
     queryKey: ['live', source?.key],
@@ -36,6 +40,7 @@ export function useLiveDocuments<Value>(source: LiveSource<Value> | null): LiveD
   useEffect(() => {
     if (source === null) return;
     const { key } = source;
+    const success = { source, error: null };
     const { logger } = account.services;
     const timer = setTimeout(
       () => handleError(new FirebaseError('unavailable', 'Firestore sent no result')),
@@ -44,13 +49,13 @@ export function useLiveDocuments<Value>(source: LiveSource<Value> | null): LiveD
     function handleError(error: unknown): void {
       clearTimeout(timer);
       logger.logError(`Listening to ${key} failed`, error);
-      setFailure({ key, error });
+      setOutcome({ ...success, error });
     }
     function handleValues(newValues: Value[]): void {
       clearTimeout(timer);
       account.queryClient.setQueryData(['live', key], newValues);
       storeSnapshot(account, key, newValues);
-      setFailure(null);
+      setOutcome(success);
     }
     const unsubscribe = listenToSource(source, logger, { next: handleValues, error: handleError });
     return () => {
@@ -59,11 +64,13 @@ export function useLiveDocuments<Value>(source: LiveSource<Value> | null): LiveD
     };
   }, [account, source, retryCount]);
 
+  const currentOutcome = outcome?.source === source ? outcome : null;
   return {
     values,
-    error: failure !== null && failure.key === source?.key ? failure.error : null,
+    isCurrent: currentOutcome?.error === null,
+    error: currentOutcome?.error ?? null,
     retry: () => {
-      setFailure(null);
+      setOutcome(null);
       setRetryCount(retryCount + 1);
     },
   };

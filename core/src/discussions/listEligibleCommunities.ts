@@ -8,10 +8,16 @@ function toUniversityCommunity({ id, name }: InstitutionName): CommunitySummary 
   return { id, kind: 'university', institutionId: id, courseId: null, code: null, title: name };
 }
 
+/** After the owner's id, `deriveCourseId` gives every classmate the same digest of the course code. */
+export function getSubjectCommunityId(
+  course: Pick<CourseRecord, 'id' | 'userId' | 'institutionId'>,
+): string {
+  return `${course.institutionId}${course.id.slice(course.userId.length)}`;
+}
+
 /** Reads `fields` only, so that a title which the student typed is never shared. */
 function toSubjectCommunity(institutionId: string, course: CourseRecord): CommunitySummary {
-  // After the owner's id, `deriveCourseId` gives every classmate the same digest.
-  const id = institutionId + course.id.slice(course.userId.length);
+  const id = getSubjectCommunityId(course);
   const { code, title } = course.fields;
   return { id, kind: 'subject', institutionId, courseId: id, code, title };
 }

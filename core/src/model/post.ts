@@ -22,6 +22,14 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+/** What an author provides. A draft fails it while an attachment has no `url`. */
+export const postContentSchema = z
+  .object({
+    body: z.string().trim().max(MAX_POST_LENGTH),
+    attachments: z.array(attachmentSchema).max(MAX_ATTACHMENT_COUNT),
+  })
+  .refine(({ body, attachments }) => body !== '' || attachments.length > 0);
+
 export const postSchema = z.object({
   id: z.string(),
   communityId: z.string(),

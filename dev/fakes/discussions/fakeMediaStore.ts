@@ -1,5 +1,42 @@
 import type { MediaStore } from '../../../src/services/discussions';
+import { generateId } from '../../../src/storage/generateId';
+import { getMediaOrigin } from './sampleFiles';
 
+interface Upload {
+  content: Blob;
+  mime: string;
+  onProgress: (fraction: number) => void;
+}
+
+/** Unlike `fetch`, it reports upload progress and reads `file:` URIs on a phone. */
+function sendRequest(method: string, url: string, upload?: Upload): Promise<Blob> {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    const rejectRequest = (): void =>
+      reject(new Error(`${method} ${url} failed with status ${request.status}`));
+    request.open(method, url);
+    request.responseType = 'blob';
+    request.onerror = rejectRequest;
+    request.onload = () =>
+      request.status < 400 ? resolve(request.response as Blob) : rejectRequest();
+    if (upload) {
+      request.setRequestHeader('Content-Type', upload.mime);
+      request.upload.onprogress = ({ loaded, total }) => upload.onProgress(loaded / total);
+    }
+    request.send(upload?.content);
+  });
+}
+
+/** The client of `startMediaServer`, so that every phone and preview sees the same files. */
 export function createFakeMediaStore(): MediaStore {
-  return {};
+  return {
+    upload: async ({ uri, name, mime, bytes }, onProgress) => {
+      const url = `${getMediaOrigin()}/files/${generateId()}/${encodeURIComponent(name)}`;
+      await sendRequest('PUT', url, { content: await sendRequest('GET', uri), mime, onProgress });
+      return { url, bytes, mime };
+    },
+    remove: async (url) => {
+      await sendRequest('DELETE', getMediaOrigin() + new URL(url).pathname);
+    },
+  };
 }

@@ -1,5 +1,7 @@
 import type { DiscussionServices } from '../../services/discussions';
+import { attachmentFiles } from './attachmentFiles';
+import { createVoiceAudio } from './voiceAudio';
 
 export function createDiscussionServices(): DiscussionServices {
-  return {};
+  return { attachmentFiles, voiceAudio: createVoiceAudio() };
 }

@@ -1,0 +1,50 @@
+import { mergeCourses } from '@belfry/core/import/mergeCourses';
+import { getConnectionId, type Connection } from '@belfry/core/model/connection';
+import type { CourseRecord } from '@belfry/core/model/course';
+import type { Institution } from '@belfry/core/model/institution';
+import { getSourceId } from '@belfry/core/model/syncedRecord';
+
+export interface Enrolment {
+  userId: string;
+  institution: Institution;
+  courses: readonly { code: string; title: string }[];
+  courseSource?: 'portal' | 'feed';
+}
+
+/** The records that connecting to the institution and importing its courses leave, without a session. */
+export function createEnrolmentRecords({
+  userId,
+  institution,
+  courses,
+  courseSource = 'portal',
+}: Enrolment): { connection: Connection; courses: CourseRecord[] } {
+  const institutionId = institution.id;
+  const changes = mergeCourses(
+    [],
+    courses.map((course) => ({ ...course, externalId: course.code, termId: null })),
+    {
+      userId,
+      institutionId,
+      courseSource,
+      portalKind: 'tiss',
+      sourceId: getSourceId(institutionId, 'tiss'),
+      primarySourceIds: new Map(),
+    },
+  );
+  return {
+    courses: changes.flatMap((change) => (change.kind === 'create' ? [change.record] : [])),
+    connection: {
+      id: getConnectionId(userId, institutionId),
+      userId,
+      deleted: false,
+      institutionId,
+      institution,
+      isListed: true,
+      portalLanguage: 'en',
+      portals: {},
+      automationNoticeAccepted: false,
+      serverAuthorized: false,
+      serverSession: null,
+    },
+  };
+}

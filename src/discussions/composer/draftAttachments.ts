@@ -1,0 +1,118 @@
+import { MAX_ATTACHMENT_BYTES } from '@belfry/core/model/post';
+import type { Unsubscribe } from '@belfry/core/model/primitives';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+import type { PickedFile } from '../../services/device';
+import { runInBackground } from '../../services/runInBackground';
+import { memoizeByScope, useAccount, type AccountScope } from '../../services/scopes';
+import { generateId } from '../../storage/generateId';
+import { removeUpload } from '../attachments/removeUpload';
+import { getDraft, listDrafts, updateDraft, type DraftAttachment } from './drafts';
+
+/** `missing`: the system removed the local file before it was uploaded. */
+export type UploadStatus =
+  { state: 'uploading'; fraction: number } | { state: 'uploaded' | 'failed' | 'missing' };
+
+/** The progress of the running uploads, by attachment id. */
+const getProgressStore = memoizeByScope((_account: AccountScope) =>
+  createStore<Record<string, number | undefined>>(() => ({})),
+);
+
+async function uploadAttachment(
+  account: AccountScope,
+  draftId: string,
+  attachment: DraftAttachment,
+): Promise<void> {
+  const { mediaStore, network } = account.services;
+  const progressStore = getProgressStore(account);
+  const setProgress = (fraction?: number): void =>
+    progressStore.setState({ [attachment.id]: fraction });
+  const isRunning = progressStore.getState()[attachment.id] !== undefined;
+  if (mediaStore === null || isRunning || !network.getState().isOnline) return;
+
+  setProgress(0);
+  try {
+    const upload = await mediaStore.upload(attachment, setProgress);
+    const { attachments } = getDraft(account, draftId);
+    // The student can remove the attachment during the upload.
+    if (!attachments.some(({ id }) => id === attachment.id))
+      removeUpload(account.services, upload.url);
+    updateDraft(account, draftId, {
+      attachments: attachments.map((other) =>
+        other.id === attachment.id ? { ...other, ...upload } : other,
+      ),
+    });
+  } finally {
+    setProgress(undefined);
+  }
+}
+
+/** A failure leaves the attachment in the draft, where `useUploadStatus` reports it. */
+export function startUpload(
+  account: AccountScope,
+  draftId: string,
+  attachment: DraftAttachment,
+): void {
+  const upload = uploadAttachment(account, draftId, attachment);
+  runInBackground(account.services.logger, 'Uploading an attachment', upload);
+}
+
+export function addAttachment(
+  account: AccountScope,
+  draftId: string,
+  file: PickedFile & Pick<DraftAttachment, 'kind' | 'durationSec'>,
+): 'added' | 'tooLarge' {
+  if (file.bytes > MAX_ATTACHMENT_BYTES) {
+    account.services.attachmentFiles.removeLocalFile(file.uri);
+    return 'tooLarge';
+  }
+  const attachment = { ...file, id: generateId(), url: null };
+  updateDraft(account, draftId, {
+    attachments: [...getDraft(account, draftId).attachments, attachment],
+  });
+  startUpload(account, draftId, attachment);
+  return 'added';
+}
+
+export function removeAttachment(
+  account: AccountScope,
+  draftId: string,
+  attachment: DraftAttachment,
+): void {
+  const attachments = getDraft(account, draftId).attachments.filter(
+    ({ id }) => id !== attachment.id,
+  );
+  updateDraft(account, draftId, { attachments });
+  if (attachment.url !== null) removeUpload(account.services, attachment.url);
+  account.services.attachmentFiles.removeLocalFile(attachment.uri);
+}
+
+export function useUploadStatus({ id, uri, url }: DraftAttachment): UploadStatus {
+  const account = useAccount();
+  const fraction = useStore(getProgressStore(account), (fractions) => fractions[id]);
+  if (url !== null) return { state: 'uploaded' };
+  if (fraction !== undefined) return { state: 'uploading', fraction };
+  return { state: account.services.attachmentFiles.hasLocalFile(uri) ? 'failed' : 'missing' };
+}
+
+/** Resumes the drafts' uploads at start and when the network returns. Signing out removes their files. */
+export function startDraftUploads(account: AccountScope): Unsubscribe {
+  const { attachmentFiles, network } = account.services;
+
+  function resumeUploads(): void {
+    for (const draft of listDrafts(account)) {
+      for (const attachment of draft.attachments) {
+        const isResumable = attachment.url === null && attachmentFiles.hasLocalFile(attachment.uri);
+        if (isResumable) startUpload(account, draft.id, attachment);
+      }
+    }
+  }
+
+  account.signOutHandlers.push(async () => {
+    const attachments = listDrafts(account).flatMap((draft) => draft.attachments);
+    for (const { uri } of attachments) attachmentFiles.removeLocalFile(uri);
+  });
+  resumeUploads();
+  return network.subscribe(resumeUploads);
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../ui/EmptyState';
+import { LiveState } from '../../ui/LiveState';
+import { ScreenList } from '../../ui/ScreenList';
+import { Text } from '../../ui/Text';
+import { useOpenCommunity } from '../communities/openCommunity';
+import { OpenReportsBanner } from '../moderation/OpenReportsBanner';
+import { StaleDataBanner } from '../StaleDataBanner';
+import { PostListFooter, PostListHeader } from './PostListParts';
+import { ThreadCard } from './ThreadCard';
+import { usePostList } from './usePostList';
+
+export function ThreadList(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { community, memberCount, blockedUserIds } = useOpenCommunity();
+  const list = usePostList(null, 'newest');
+  const threads = list.posts.filter(
+    ({ authorId, deleted, replyCount }) =>
+      !blockedUserIds.has(authorId) && (!deleted || replyCount > 0),
+  );
+
+  const title = (
+    <>
+      <Text role="heading" variant="section">
+        {t('discussions.threads.title')}
+      </Text>
+      {memberCount !== undefined && (
+        <Text variant="secondary" color="textSecondary">
+          {t('discussions.communities.members', { count: memberCount })}
+        </Text>
+      )}
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('discussions.threads.empty.title')}
+      message={t('discussions.threads.empty.message')}
+      action={{
+        label: t('discussions.threads.empty.action'),
+        onPress: () => navigation.navigate('NewThread', { communityId: community.id }),
+      }}
+    />
+  );
+  return (
+    <ScreenList
+      data={threads}
+      keyExtractor={(thread) => thread.id}
+      renderItem={({ item }) => <ThreadCard key={item.id} thread={item} />}
+      ListHeaderComponent={
+        <PostListHeader list={list} title={title}>
+          {threads.length > 0 && <StaleDataBanner status={list.status} />}
+          <OpenReportsBanner />
+        </PostListHeader>
+      }
+      ListEmptyComponent={list.isLoaded ? emptyState : <LiveState status={list.status} />}
+      ListFooterComponent={<PostListFooter list={list} />}
+      onEndReached={list.loadNextPage}
+    />
+  );
+}
