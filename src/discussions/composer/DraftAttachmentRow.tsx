@@ -56,7 +56,16 @@ function UploadNotice({ draftId, attachment }: DraftAttachmentProps): ReactNode 
     case 'uploaded':
       return null;
     case 'uploading':
-      return <ProgressBar fraction={status.fraction} height={4} />;
+      return (
+        <View style={styles.row}>
+          <Text variant="caption" color="textSecondary">
+            {t('discussions.composer.uploading', { percentage: Math.round(status.fraction * 100) })}
+          </Text>
+          <View style={styles.flexible}>
+            <ProgressBar fraction={status.fraction} height={4} />
+          </View>
+        </View>
+      );
     case 'missing':
       return <Banner tone="danger" message={t('discussions.composer.fileMissing')} />;
     case 'failed':

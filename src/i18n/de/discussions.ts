@@ -169,6 +169,7 @@ export const discussions: typeof english = {
     remaining_one: 'Noch {{count}} Zeichen',
     remaining_other: 'Noch {{count}} Zeichen',
     tooLong: 'Ein Beitrag darf {{limit, number}} Zeichen haben. Kürze ihn um {{excess, number}}.',
+    uploading: 'Wird hochgeladen … {{percentage}} %',
     uploadFailed: 'Hochladen fehlgeschlagen.',
     uploadWaiting: 'Wird hochgeladen, sobald du online bist. Dann kannst du senden.',
     fileMissing: 'Diese Datei ist nicht mehr auf deinem Handy. Entferne sie und häng sie neu an.',

@@ -153,6 +153,7 @@ export const discussions = {
     remaining_one: '{{count}} character left',
     remaining_other: '{{count}} characters left',
     tooLong: 'A post can have {{limit, number}} characters. Remove {{excess, number}}.',
+    uploading: 'Uploading… {{percentage}}%',
     uploadFailed: 'The upload failed.',
     uploadWaiting: 'It uploads when you’re online. Then you can send.',
     fileMissing: 'This file is no longer on your phone. Remove it and attach it again.',
