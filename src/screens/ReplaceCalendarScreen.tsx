@@ -26,7 +26,7 @@ export function ReplaceCalendarScreen({
         const result = await importCalendar(account, connection, source);
         if (!result.ok) return result.failure;
         allowLeaving();
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
         return null;
       }}
     />

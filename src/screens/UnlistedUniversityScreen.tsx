@@ -32,7 +32,7 @@ export function UnlistedUniversityScreen({
     const result = await importCalendar(account, connection, input.source);
     if (!result.ok) return result.failure;
     allowLeaving();
-    openFirstImport(connection.id);
+    if (navigation.isFocused()) openFirstImport(connection.id);
     return null;
   }
 

@@ -31,7 +31,7 @@ function RemoveRow({ connection }: { connection: Connection }): ReactNode {
   const { name } = connection.institution;
   const remove = useAsyncAction(async () => {
     await removeConnection(account, connection).finally(() => setIsConfirming(false));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast(t('university.detail.removed', { name }));
   });
   return (

@@ -19,9 +19,10 @@ afterEach(async () => {
 
 /**
  * Starts simulators for one test, and lists a demo university on them under a unique id and name.
- * `campus` is `vienna` (TISS, Moodle), `chicago` (Banner, Canvas) or `unsupported`.
+ * `campus` is `vienna` (TISS, Moodle), `chicago` (Banner, Canvas) or `unsupported`. `portalKind`
+ * leaves only that portal.
  */
-export async function startUniversity({ campus = 'vienna', ...overrides } = {}) {
+export async function startUniversity({ campus = 'vienna', portalKind, ...overrides } = {}) {
   const simulators = await startSimulators();
   runningSimulators.push(simulators);
   const demoInstitution = createDemoInstitutions(simulators)[campus];
@@ -30,6 +31,7 @@ export async function startUniversity({ campus = 'vienna', ...overrides } = {}) 
     ...demoInstitution,
     id,
     name: `${demoInstitution.name} ${id}`,
+    portals: demoInstitution.portals.filter(({ kind }) => !portalKind || kind === portalKind),
     ...overrides,
   };
   await writeDocument(`institutions/${id}`, institution);

@@ -13,6 +13,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 import { useAsyncAction } from '../../ui/useAsyncAction';
+import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { BrowserHeader } from './BrowserHeader';
 import { PageFailureState } from './PageFailureState';
 import { useBrowserPage } from './useBrowserPage';
@@ -28,6 +29,7 @@ interface InAppBrowserProps {
   /** For a sign-in, where loading the same page again would replay an old SAML request. */
   restartsOnReload?: boolean;
   onLoad?: (url: string) => void;
+  /** Hidden while the keyboard is open, which leaves the page more room. */
   footer?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { PortalWebView, links } = useServices();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const webView = useRef<PortalWebViewHandle>(null);
   const { page, updatePage, restartPage } = useBrowserPage(props.createStartUrl);
   const sessionStatus = useBrowserSessions(page.url);
@@ -70,8 +73,9 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
     </BrowserHeader>
   );
   // An empty footer keeps the page clear of the home indicator.
+  const footer = props.footer ?? <View />;
   return (
-    <Screen header={header} footer={props.footer ?? <View />}>
+    <Screen header={header} footer={!isKeyboardOpen && footer}>
       <View style={styles.progress}>
         {isPageShown && page.progress < 1 && (
           <ProgressBar fraction={page.progress} height={PROGRESS_BAR_HEIGHT} />
@@ -90,7 +94,7 @@ export function InAppBrowser(props: InAppBrowserProps): ReactNode {
         )}
         {isPageShown && (
           <PortalWebView
-            key={page.viewKey}
+            key={page.restartCount}
             ref={webView}
             initialUrl={page.initialUrl}
             onNavigate={updatePage}
