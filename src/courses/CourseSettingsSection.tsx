@@ -16,6 +16,7 @@ import { showToast } from '../ui/toast';
 import { getCourseCollection } from './courseCollection';
 import { CourseColorPicker } from './CourseColorPicker';
 import type { Course } from './courses';
+import { deleteCourse } from './editCourse';
 
 /** Asks for the permission that a class reminder still lacks. */
 function PermissionBanner(): ReactNode {
@@ -33,18 +34,15 @@ function PermissionBanner(): ReactNode {
   );
 }
 
-function DeleteCourseRow({ courseId }: { courseId: string }): ReactNode {
+function DeleteCourseRow({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const collection = getCourseCollection(useAccount());
+  const account = useAccount();
 
-  function deleteCourse(): void {
+  function handlePress(): void {
     navigation.goBack();
-    collection.update(courseId, { deleted: true });
-    showToast(t('courses.detail.deleted'), {
-      label: t('common.undo'),
-      onPress: () => collection.update(courseId, { deleted: false }),
-    });
+    const undoDeletion = deleteCourse(account, course);
+    showToast(t('courses.detail.deleted'), { label: t('common.undo'), onPress: undoDeletion });
   }
 
   return (
@@ -54,7 +52,7 @@ function DeleteCourseRow({ courseId }: { courseId: string }): ReactNode {
       subtitle={t('courses.detail.deleteHint')}
       isDestructive
       trailing={null}
-      onPress={deleteCourse}
+      onPress={handlePress}
     />
   );
 }
@@ -102,7 +100,7 @@ export function CourseSettingsSection({ course }: { course: Course }): ReactNode
           value={course.hidden}
           onChange={(hidden) => collection.update(course.id, { hidden })}
         />
-        {course.source === 'manual' && <DeleteCourseRow courseId={course.id} />}
+        {course.source === 'manual' && <DeleteCourseRow course={course} />}
       </RowGroup>
     </Section>
   );

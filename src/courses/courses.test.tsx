@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listUserDocuments } from '../../test/support/backend';
 import { findCheckbox, launchCoursework, queryCheckbox } from '../../test/support/courseworkApp';
 import { parseJanuaryTime } from '../../test/support/courseworkViews';
-import { enterText, pressButton, selectOption } from '../../test/support/interactions';
+import { enterText, openLink, pressButton, selectOption } from '../../test/support/interactions';
 import {
   createAttendanceRecord,
   createCourseRecord,
@@ -18,7 +18,11 @@ function createCourseRecords(userId) {
     courseId,
     startsAt: parseJanuaryTime('05T10:15'),
   });
-  const nextClass = createEventRecord(userId, { courseId, startsAt: parseJanuaryTime('19T10:15') });
+  const nextClass = createEventRecord(userId, {
+    courseId,
+    title: '',
+    startsAt: parseJanuaryTime('19T10:15'),
+  });
   return {
     courses: [course],
     events: [missedClass, nextClass],
@@ -110,4 +114,21 @@ it('keeps the coursework of a deleted course', async () => {
   await pressButton('Back');
 
   expect(await findCheckbox('Problem set')).toBeVisible();
+});
+
+it("keeps a deleted course's title on its untitled classes", async () => {
+  const { phone, events } = await launchCoursePage();
+  await screen.findByText('19 Jan');
+
+  await pressButton(/Delete course/);
+  await openLink(phone, `belfry://events/${events[1].id}`);
+
+  expect(await screen.findByRole('heading', { name: 'Linear Algebra' })).toBeVisible();
+});
+
+it('restores a deleted course on Undo', async () => {
+  await launchCoursePage();
+  await pressButton(/Delete course/);
+  await pressButton('Undo');
+  expect(await screen.findByRole('button', { name: /Linear Algebra/ })).toBeVisible();
 });

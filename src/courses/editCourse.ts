@@ -1,9 +1,11 @@
 import { selectLeastUsedColor } from '@belfry/core/import/mergeCourses';
 import type { CourseFields } from '@belfry/core/model/course';
 import { MAX_TITLE_LENGTH } from '@belfry/core/model/limits';
+import { resolveFields } from '@belfry/core/model/recordPatch';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { getEventCollection } from '../calendar/eventCollection';
 import type { AccountScope } from '../services/scopes';
 import { generateRecordId } from '../storage/generateId';
 import { getCourseCollection } from './courseCollection';
@@ -69,4 +71,31 @@ export function editCourse(
     ...createEditPatch(source, toCourseFields(before), toCourseFields(after)),
     ...(after.shortName !== before.shortName && { shortName: after.shortName || null }),
   });
+}
+
+/**
+ * An event without a title shows its course's, so it gets that title as its own. Returns a function
+ * that undoes the deletion.
+ */
+export function deleteCourse(account: AccountScope, course: Course): () => void {
+  const events = getEventCollection(account);
+  const untitledEvents = [...events.store.getState().records.values()].filter((record) => {
+    const { courseId, title } = resolveFields(record);
+    return !record.deleted && courseId === course.id && title === '';
+  });
+
+  function setDeleted(deleted: boolean): void {
+    const [before, after] = deleted ? ['', course.title] : [course.title, ''];
+    getCourseCollection(account).update(course.id, { deleted });
+    events.applyChanges(
+      untitledEvents.map(({ id, source }) => ({
+        kind: 'update',
+        id,
+        patch: createEditPatch(source, { title: before }, { title: after }),
+      })),
+    );
+  }
+
+  setDeleted(true);
+  return () => setDeleted(false);
 }

@@ -54,10 +54,12 @@ function RowDeadline({ item, variant }: RowPartProps): ReactNode {
   if (label === null || item.dueAt === null) return null;
 
   const change = findRecentChange(item, nowMs);
+  // The list's group heading already says "Today".
+  const time = variant === 'list' ? label.timeToday : undefined;
   const text =
     variant === 'day'
       ? t('coursework.dueAtTime', { time: formatter.formatTime(item.dueAt) })
-      : label.text;
+      : (time ?? label.text);
   return (
     <View style={styles.deadline}>
       {label.tone === null ? (
@@ -65,7 +67,7 @@ function RowDeadline({ item, variant }: RowPartProps): ReactNode {
           {text}
         </Text>
       ) : (
-        <Pill label={text} tone={label.tone} />
+        <Pill label={text} tone={label.tone} icon={time ? 'time-outline' : undefined} />
       )}
       {change && (
         <Text variant="pill" color="info">

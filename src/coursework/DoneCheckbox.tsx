@@ -35,7 +35,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.textSecondary,
   },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },

@@ -14,6 +14,8 @@ interface DeadlineLabel {
   text: string;
   /** Null for a deadline that is not urgent. */
   tone: 'danger' | 'warning' | null;
+  /** Set for an open item that is due later today. */
+  timeToday?: string;
 }
 
 interface DeadlineContext {
@@ -49,7 +51,8 @@ export function describeDeadline(
   }
   if (dayCount === 1) return { text: t('common.tomorrow'), tone: 'warning' };
   const time = formatter.formatTime(dueAt);
-  if (dayCount === 0) return { text: `${t('common.today')} ${time}`, tone: 'danger' };
+  if (dayCount === 0)
+    return { text: `${t('common.today')} ${time}`, tone: 'danger', timeToday: time };
   return { text: `${formatter.formatDate(date, 'weekdayShort')} ${time}`, tone: null };
 }
 

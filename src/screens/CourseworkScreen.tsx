@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../account/formatter';
 import { useCourses } from '../courses/courses';
-import { isDueSoon, useCoursework } from '../coursework/coursework';
+import { isDueSoon } from '../coursework/coursework';
 import { CourseFilter, StatusFilter } from '../coursework/CourseworkFilters';
 import { CourseworkList } from '../coursework/CourseworkList';
 import {
@@ -15,6 +15,7 @@ import {
   type CourseworkStatus,
 } from '../coursework/listCourseworkEntries';
 import { NoCourseworkState } from '../coursework/NoCourseworkState';
+import { useDebouncedCoursework } from '../coursework/useDebouncedCoursework';
 import type { ScreenProps, TabParams } from '../navigation/types';
 import { IconButton } from '../ui/IconButton';
 import { Screen, ScrollScreen } from '../ui/Screen';
@@ -33,7 +34,7 @@ export function CourseworkScreen({ navigation, route }: CourseworkScreenProps): 
   const nowMs = useNowMs();
   const refresh = useImportRefresh();
   const [status, setStatus] = useState<CourseworkStatus>('open');
-  const allItems = useCoursework();
+  const allItems = useDebouncedCoursework();
   const { courses, courseId, items } = filterByCourse(
     allItems,
     useCourses(),
@@ -41,28 +42,27 @@ export function CourseworkScreen({ navigation, route }: CourseworkScreenProps): 
   );
   const itemsByStatus = groupByStatus(items, nowMs);
   const dueSoonCount = items.filter((item) => isDueSoon(item, nowMs)).length;
+  // Without any item, "Nothing due" would be false after a failed import.
+  const subtitle =
+    allItems.length === 0
+      ? t('coursework.subtitle')
+      : t('coursework.dueSoon', { count: dueSoonCount });
 
-  const addAction = {
-    label: t('coursework.addOwn'),
-    onPress: () => navigation.navigate('CourseworkForm', { courseId: courseId ?? undefined }),
-  };
+  function openForm(): void {
+    setStatus('open');
+    navigation.navigate('CourseworkForm', { courseId: courseId ?? undefined });
+  }
+
+  const addAction = { label: t('coursework.addOwn'), onPress: openForm };
   const titleBar = (
-    <TabHeader
-      title={t('coursework.title')}
-      subtitle={t('coursework.dueSoon', { count: dueSoonCount })}
-    >
+    <TabHeader title={t('coursework.title')} subtitle={subtitle}>
       <IconButton
         icon="school-outline"
         variant="outlined"
         label={t('courses.title')}
         onPress={() => navigation.navigate('Courses')}
       />
-      <IconButton
-        icon="add"
-        variant="filled"
-        label={t('coursework.add')}
-        onPress={addAction.onPress}
-      />
+      <IconButton icon="add" variant="filled" label={t('coursework.add')} onPress={openForm} />
     </TabHeader>
   );
 

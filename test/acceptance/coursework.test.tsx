@@ -28,8 +28,8 @@ it('check 2: a ticked assignment leaves the Open filter', async () => {
 
   await pressCheckbox('Essay');
 
+  expect(await screen.findByRole('radio', { name: 'Open 0' })).toBeChecked();
   expect(queryCheckbox('Essay')).toBeNull();
-  expect(screen.getByRole('radio', { name: 'Open 0' })).toBeChecked();
 });
 
 it('check 2: a ticked assignment stays ticked after a restart', async () => {

@@ -29,7 +29,7 @@ async function captureDetail(preview: Preview): Promise<void> {
     t('coursework.detail.notes'),
     'Use Chen notation. Ask about weak entities.',
   );
-  await preview.page.keyboard.press('Tab');
+  await preview.page.locator(':focus').blur();
   await preview.capture('coursework-detail');
 
   await preview.pressButton(t('common.edit'));

@@ -2,6 +2,7 @@ import type { coursework as english } from '../en/coursework';
 
 export const coursework: typeof english = {
   title: 'Aufgaben',
+  subtitle: 'Tests und Abgaben',
   dueSoon_one: '{{count}} in den nächsten 7 Tagen fällig',
   dueSoon_other: '{{count}} in den nächsten 7 Tagen fällig',
   dueSoon_zero: '7 Tage lang nichts fällig',
@@ -32,7 +33,7 @@ export const coursework: typeof english = {
   restored: 'Deine Änderungen wurden entfernt',
   empty: {
     openTitle: 'Alles erledigt',
-    open: 'Gerade ist nichts offen. Genieß die Pause.',
+    open: 'Hier ist alles abgehakt. Gut gemacht.',
     overdueTitle: 'Nichts überfällig',
     overdue: 'Du liegst überall gut in der Zeit.',
     doneTitle: 'Noch nichts abgehakt',
@@ -47,7 +48,7 @@ export const coursework: typeof english = {
     neverImported: 'Deine Tests und Abgaben erscheinen nach dem ersten Import.',
     import: 'Jetzt importieren',
     signedOutTitle: 'Melde dich bei deiner Uni an',
-    signedOut: 'Belfry braucht Zugriff auf {{portal}}, um Tests und Abgaben zu importieren.',
+    signedOut: 'Erst dann kann Belfry in {{portal}} nach Tests und Abgaben sehen.',
     failedTitle: 'Import fehlgeschlagen',
     importedTitle: 'Noch keine Aufgaben',
     imported: 'Deine Uni führt gerade keine Tests oder Abgaben für dich.',

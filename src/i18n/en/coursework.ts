@@ -1,5 +1,6 @@
 export const coursework = {
   title: 'Coursework',
+  subtitle: 'Quizzes and assignments',
   dueSoon_one: '{{count}} due in the next 7 days',
   dueSoon_other: '{{count}} due in the next 7 days',
   dueSoon_zero: 'Nothing due in the next 7 days',
@@ -30,7 +31,7 @@ export const coursework = {
   restored: 'Your edits were removed',
   empty: {
     openTitle: 'All done',
-    open: 'Nothing is open right now. Enjoy the break.',
+    open: 'Everything here is ticked off. Nice work.',
     overdueTitle: 'Nothing overdue',
     overdue: 'You’re on time with everything.',
     doneTitle: 'Nothing ticked off yet',
@@ -39,12 +40,13 @@ export const coursework = {
     notConnected: 'Connect your university to import quizzes and assignments, or add your own.',
     connect: 'Connect university',
     unsupportedTitle: 'Add your own deadlines',
-    unsupported: 'Belfry can’t import coursework from your university, but reminds you of yours.',
+    unsupported:
+      'Belfry can’t import coursework from your university. It still reminds you of what you add.',
     neverImportedTitle: 'Not imported yet',
     neverImported: 'Your quizzes and assignments show up after the first import.',
     import: 'Import now',
     signedOutTitle: 'Sign in to see your coursework',
-    signedOut: 'Belfry needs access to {{portal}} to import your quizzes and assignments.',
+    signedOut: 'Belfry can’t check {{portal}} for quizzes and assignments until you sign in.',
     failedTitle: 'Couldn’t import coursework',
     importedTitle: 'No coursework yet',
     imported: 'Your university lists no quizzes or assignments for you right now.',
