@@ -1,3 +1,4 @@
+import { getEventDates } from '@belfry/core/time/eventDates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { CalendarEvent } from './events';
-import { getEventDates, getEventTitle } from './eventText';
+import { getEventTitle } from './eventText';
 import { useEventPalette } from './useEventPalette';
 
 /** One slim row for an event that lasts a day or longer. */

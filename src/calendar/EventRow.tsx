@@ -1,4 +1,4 @@
-import { getLocalDate } from '@belfry/core/time/localDate';
+import { getEventDates } from '@belfry/core/time/eventDates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ function TimeColumn({ event, showsDate }: EventRowProps): ReactNode {
     ? [formatTime(event.startsAt), formatTime(event.endsAt)]
     : [t('calendar.event.allDay')];
   const [firstLine, secondLine] = showsDate
-    ? [formatDate(getLocalDate(event.startsAt, timeZone), 'short'), ...times]
+    ? [formatDate(getEventDates(event, timeZone)[0], 'short'), ...times]
     : times;
   const width = deviceLocale.uses24HourClock && !showsDate ? 48 : 68;
   return (

@@ -42,6 +42,20 @@ describe('buildCalendarDays', () => {
 });
 
 describe('buildCalendarDay', () => {
+  it.each(['America/Chicago', 'Asia/Tokyo'])(
+    'keeps the date of a Vienna all-day event in %s',
+    (timeZone) => {
+      const event = createCalendarEvent({ allDay: true, ...getJanuaryTimes(13, '00:00', '24:00') });
+      const data = createCalendarData([event], { timeZone });
+
+      const days = ['2027-01-12', '2027-01-13', '2027-01-14'].map((date) =>
+        buildCalendarDay(data, date),
+      );
+
+      expect(days.map((day) => day.allDayEvents.length)).toEqual([0, 1, 0]);
+    },
+  );
+
   it('treats a months-long event with clock times as all-day', () => {
     const day = buildCalendarDay(
       createCalendarData([{ ...TERM_BREAK, allDay: false }]),

@@ -1,6 +1,7 @@
 import { overlapsRange } from '@belfry/core/import/overlapsRange';
 import type { TimeRange } from '@belfry/core/model/primitives';
 import { DAY_MS } from '@belfry/core/time/durations';
+import { getOccupiedRange } from '@belfry/core/time/eventDates';
 import { addLocalDays, getDayRange, type LocalDate } from '@belfry/core/time/localDate';
 
 import type { CourseworkItem } from '../coursework/coursework';
@@ -51,7 +52,7 @@ export function listBusyEvents(day: CalendarDay): CalendarEvent[] {
 function restrictToRange(data: CalendarData, range: TimeRange): CalendarData {
   return {
     ...data,
-    events: data.events.filter((event) => overlapsRange(event, range)),
+    events: data.events.filter((event) => overlapsRange(getOccupiedRange(event), range)),
     coursework: data.coursework.filter(
       ({ dueAt }) => dueAt !== null && dueAt >= range.startsAt && dueAt < range.endsAt,
     ),

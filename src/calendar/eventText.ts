@@ -1,4 +1,5 @@
-import { getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
+import { getEventDates, getOccupiedRange } from '@belfry/core/time/eventDates';
+import { getLocalDate } from '@belfry/core/time/localDate';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '../i18n/createFormatter';
@@ -47,15 +48,9 @@ export function describeChange(
 
 /** "Tue 12 Jan, 10:15 – 11:45", or only the first date of an all-day event. */
 export function formatEventTime(event: CalendarEvent, formatter: Formatter): string {
-  const startDate = getLocalDate(event.startsAt, formatter.timeZone);
+  const [startDate] = getEventDates(event, formatter.timeZone);
   const date = formatter.formatDate(startDate, 'shortWithWeekday');
   return event.allDay ? date : `${date}, ${formatter.formatTimeRange(event)}`;
-}
-
-/** The first and last day of `event`. An event that ends at midnight does not reach the next day. */
-export function getEventDates(event: CalendarEvent, timeZone: string): [LocalDate, LocalDate] {
-  const lastInstantMs = Math.max(event.startsAt, event.endsAt - 1);
-  return [getLocalDate(event.startsAt, timeZone), getLocalDate(lastInstantMs, timeZone)];
 }
 
 /** "Tomorrow, 10:15", or only the day of an all-day event. */
@@ -64,6 +59,6 @@ export function formatEventStart(
   formatter: Formatter,
   nowMs: number,
 ): string {
-  const day = formatter.formatRelativeDay(event.startsAt, nowMs);
+  const day = formatter.formatRelativeDay(getOccupiedRange(event).startsAt, nowMs);
   return event.allDay ? day : `${day}, ${formatter.formatTime(event.startsAt)}`;
 }

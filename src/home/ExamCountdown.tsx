@@ -1,4 +1,5 @@
-import { countDaysBetween, getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
+import { getEventDates } from '@belfry/core/time/eventDates';
+import { countDaysBetween, type LocalDate } from '@belfry/core/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export function ExamCountdown({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const startDate = getLocalDate(exam.startsAt, formatter.timeZone);
+  const [startDate] = getEventDates(exam, formatter.timeZone);
   const date = startDate < today ? today : startDate;
   const tone = getCountdownTone(countDaysBetween(today, date));
   return (

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useTimetableStatus } from '../calendar/useTimetableStatus';
 import { ZoneNotice } from '../calendar/ZoneNotice';
-import { RADIUS, SPACING } from '../theme/metrics';
+import { SPACING } from '../theme/metrics';
 import { GradientPanel } from '../ui/GradientPanel';
 import { ServiceTiles } from '../university/ServiceTiles';
+import { AwaitingTimetableCard } from './AwaitingTimetableCard';
 import { FeaturedEventCard } from './FeaturedEventCard';
 import { FreeTimeCard } from './FreeTimeCard';
 import type { HomeContent } from './selectHomeContent';
@@ -31,6 +32,7 @@ export function HomeHero({ content, nowMs }: HomeHeroProps): ReactNode {
         />
       )}
       {!featuredEvent && hasTimetable && <FreeTimeCard content={content} nowMs={nowMs} />}
+      {!featuredEvent && !hasTimetable && <AwaitingTimetableCard />}
       <ZoneNotice color="onGradientSecondary" />
       <ServiceTiles />
     </GradientPanel>
@@ -38,5 +40,5 @@ export function HomeHero({ content, nowMs }: HomeHeroProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: RADIUS.sheet, gap: SPACING.gap, padding: SPACING.screen, paddingTop: 0 },
+  panel: { gap: SPACING.gap, padding: SPACING.screen, paddingTop: 0 },
 });

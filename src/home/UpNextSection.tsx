@@ -1,4 +1,5 @@
 import { groupBy } from '@belfry/core/import/groupBy';
+import { getOccupiedRange } from '@belfry/core/time/eventDates';
 import { getLocalDate } from '@belfry/core/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
@@ -30,7 +31,8 @@ export function UpNextSection({
   if (firstEvent === undefined) return null;
 
   // An event in progress is listed under today.
-  const getListedAt = (event: CalendarEvent): number => Math.max(event.startsAt, nowMs);
+  const getListedAt = (event: CalendarEvent): number =>
+    Math.max(getOccupiedRange(event).startsAt, nowMs);
   const eventsByDay = groupBy(events, (event) => formatRelativeDay(getListedAt(event), nowMs));
   const date = getLocalDate(getListedAt(firstEvent), timeZone);
   const openCalendar = (): void =>

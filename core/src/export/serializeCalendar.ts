@@ -1,7 +1,8 @@
 import ICAL from 'ical.js';
 
 import type { EventFields } from '../model/event';
-import { getLocalDate } from '../time/localDate';
+import { getEventDates } from '../time/eventDates';
+import { addLocalDays } from '../time/localDate';
 
 interface ExportedEvent extends Pick<
   EventFields,
@@ -29,16 +30,22 @@ function createDateTime(name: string, epochMs: number): Property {
   return [name, {}, 'date-time', `${new Date(epochMs).toISOString().slice(0, 19)}Z`];
 }
 
+function listBoundaries(event: ExportedEvent, timeZone: string): Property[] {
+  if (!event.allDay) {
+    return [createDateTime('dtstart', event.startsAt), createDateTime('dtend', event.endsAt)];
+  }
+  const [firstDate, lastDate] = getEventDates(event, timeZone);
+  return [
+    ['dtstart', {}, 'date', firstDate],
+    ['dtend', {}, 'date', addLocalDays(lastDate, 1)],
+  ];
+}
+
 function listEventProperties(event: ExportedEvent, { timeZone, nowMs }: ExportOptions): Property[] {
-  const createBoundary = (name: string, epochMs: number): Property =>
-    event.allDay
-      ? [name, {}, 'date', getLocalDate(epochMs, timeZone)]
-      : createDateTime(name, epochMs);
   return [
     createText('uid', event.uid),
     createDateTime('dtstamp', nowMs),
-    createBoundary('dtstart', event.startsAt),
-    createBoundary('dtend', event.endsAt),
+    ...listBoundaries(event, timeZone),
     createText('summary', event.title),
     createText('location', event.room ?? ''),
     createText('description', event.subtitle ?? ''),

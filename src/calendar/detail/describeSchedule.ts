@@ -1,9 +1,10 @@
 import { HOUR_MS } from '@belfry/core/time/durations';
+import { getEventDates } from '@belfry/core/time/eventDates';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '../../i18n/createFormatter';
 import type { CalendarEvent } from '../events';
-import { formatEventTime, getEventDates, joinDetails } from '../eventText';
+import { formatEventTime, joinDetails } from '../eventText';
 
 const MAX_COUNTDOWN_MS = 12 * HOUR_MS;
 

@@ -1,5 +1,6 @@
 import type { EventFields } from '@belfry/core/model/event';
 import { DAY_MS, HOUR_MS } from '@belfry/core/time/durations';
+import { getEventDates } from '@belfry/core/time/eventDates';
 import { getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
 import { toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
 
@@ -19,19 +20,22 @@ export function getMidnightMs(wallTimeMs: number): number {
   return Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
 }
 
-export function toEventTimes(
-  { allDay, startsAt, endsAt }: TimeFields,
-  timeZone: string,
-): EventTimes {
-  const startMs = toWallTimeMs(startsAt, timeZone);
-  const endMs = toWallTimeMs(endsAt, timeZone);
-  if (!allDay) return { allDay, startMs, endMs };
+export function toEventTimes(fields: TimeFields, timeZone: string): EventTimes {
+  const { allDay, startsAt, endsAt } = fields;
+  if (!allDay) {
+    return {
+      allDay,
+      startMs: toWallTimeMs(startsAt, timeZone),
+      endMs: toWallTimeMs(endsAt, timeZone),
+    };
+  }
+  const [firstDate, lastDate] = getEventDates(fields, timeZone);
   // These times of day apply when the student switches "All day" off.
   const timeOfDayMs = DEFAULT_START_HOUR * HOUR_MS;
   return {
     allDay,
-    startMs: getMidnightMs(startMs) + timeOfDayMs,
-    endMs: getMidnightMs(Math.max(startMs, endMs - 1)) + timeOfDayMs + DEFAULT_DURATION_MS,
+    startMs: Date.parse(firstDate) + timeOfDayMs,
+    endMs: Date.parse(lastDate) + timeOfDayMs + DEFAULT_DURATION_MS,
   };
 }
 

@@ -47,6 +47,8 @@ export function TimeGrid({
   const todayIndex = period.days.findIndex((day) => day.date === period.today);
   const currentDay = period.days[todayIndex];
   const nowHour = currentDay && getWallClockHour(period.nowMs, currentDay, timeZone);
+  const isNowVisible = nowHour !== undefined && nowHour >= hours.start && nowHour <= hours.end;
+  const nowOffset = isNowVisible ? getOffset(nowHour) : null;
 
   return (
     <ScrollView
@@ -70,6 +72,9 @@ export function TimeGrid({
             </GridText>
           ))}
         </View>
+        {nowOffset !== null && (
+          <View style={[styles.nowLine, { top: nowOffset, left: gutterWidth }]} />
+        )}
         {columns.map((column) => (
           <DayColumn
             key={column.day.date}
@@ -80,13 +85,15 @@ export function TimeGrid({
             onPressSlot={onPressSlot}
           />
         ))}
-        {nowHour !== undefined && nowHour >= hours.start && nowHour <= hours.end && (
+        {nowOffset !== null && (
           <View
             testID="current-time"
-            style={[styles.now, { top: getOffset(nowHour), left: gutterWidth }]}
+            style={[
+              styles.nowMarker,
+              { top: nowOffset, left: gutterWidth + todayIndex * columnWidth, width: columnWidth },
+            ]}
           >
-            <View style={styles.nowLine} />
-            <View style={[styles.nowDot, { left: todayIndex * columnWidth }]} />
+            <View style={styles.nowDot} />
           </View>
         )}
       </View>
@@ -98,10 +105,20 @@ const useStyles = createStyles(({ colors }) => ({
   content: { paddingTop: SPACING.gap },
   grid: { flexDirection: 'row' },
   gutter: { alignItems: 'center', top: -SPACING.small },
-  now: { position: 'absolute', right: 0, pointerEvents: 'none' },
-  nowLine: { height: 1, opacity: 0.5, backgroundColor: colors.danger },
-  nowDot: {
+  nowLine: {
     position: 'absolute',
+    right: 0,
+    height: 1,
+    opacity: 0.4,
+    backgroundColor: colors.danger,
+  },
+  nowMarker: {
+    position: 'absolute',
+    height: 1,
+    pointerEvents: 'none',
+    backgroundColor: colors.danger,
+  },
+  nowDot: {
     width: NOW_DOT_SIZE,
     height: NOW_DOT_SIZE,
     margin: -NOW_DOT_SIZE / 2,

@@ -10,6 +10,7 @@ export const home: typeof english = {
   dayOver: 'Fertig für heute',
   nextEvent: 'Nächster Termin: {{day}}, {{time}}',
   nothingNext: 'Genieß die freie Zeit.',
+  awaitingTimetable: 'Hier siehst du bald deinen nächsten Kurs samt Raum.',
   upNext: 'Demnächst',
   calendar: 'Kalender',
   dueSoon: 'Fällig in 7 Tagen',

@@ -8,6 +8,7 @@ export const home = {
   dayOver: 'Done for today',
   nextEvent: 'Next: {{day}}, {{time}}',
   nothingNext: 'Enjoy the free time.',
+  awaitingTimetable: 'Your next class and its room will show up here.',
   upNext: 'Up next',
   calendar: 'Calendar',
   dueSoon: 'Due in 7 days',

@@ -1,0 +1,20 @@
+import { FEED_PATH } from '../../simulators/tiss/feed';
+import type { Preview } from '../Preview';
+import { connectUniversity } from '../steps/connectUniversity';
+
+export async function runScenario(preview: Preview): Promise<void> {
+  const { t } = preview;
+  preview.backend.simulators.tiss.faults.push({
+    matchesRequest: ({ url }) => url.pathname === FEED_PATH,
+    response: { status: 503 },
+  });
+  await preview.signIn();
+  await connectUniversity(preview);
+  await preview.capture('home-import-failed');
+
+  await preview.pressButton(t('university.actions.refresh'));
+  await preview.waitForText(t('home.nextExam'));
+  await preview.capture('home-imported');
+  await preview.openTab('Calendar');
+  await preview.capture('calendar-imported');
+}
