@@ -42,9 +42,9 @@ describe('a manual weekly event', () => {
     await pressButton('Add event');
     await enterText('Title', 'Lab');
     await enterText('Room', 'A');
-    await pressButton('Repeat');
+    await pressButton(/Repeat/);
     await selectOption('Every week');
-    await pickDateTime('Until', '2027-01-26');
+    await pickDateTime(/Until/, '2027-01-26');
     await pressButton('Save');
     await pressButton('Next week');
     await pressButton(/^Lab · Tue 19 Jan/);
@@ -56,8 +56,8 @@ describe('a manual weekly event', () => {
     ['All events in the series', ['B', 'B', 'B']],
   ])('is edited with the scope "%s"', async (scope, expectedRooms) => {
     await pressButton('Edit');
-    await pressButton('Change');
-    await selectOption(scope);
+    await pressButton(/Change/);
+    await selectOption(new RegExp(scope));
     await enterText('Room', 'B');
     await pressButton('Save');
 
@@ -65,15 +65,15 @@ describe('a manual weekly event', () => {
   });
 
   it('is deleted from one occurrence onwards', async () => {
-    await pressButton('Delete event');
-    await pressButton('This and later events');
+    await pressButton(/Delete event/);
+    await pressButton(/This and later events/);
 
     await expectSyncedRooms(['A']);
   });
 
   it('comes back with Undo', async () => {
-    await pressButton('Delete event');
-    await pressButton('All events in the series');
+    await pressButton(/Delete event/);
+    await pressButton(/All events in the series/);
     await screen.findByText('3 events deleted');
 
     await pressButton('Undo');
@@ -120,7 +120,7 @@ describe('an imported timetable', () => {
   it('warns that a new event overlaps a class', async () => {
     await pressButton('Add event');
 
-    await pickDateTime('Starts', '09:30');
+    await pickDateTime(/Starts/, '09:30');
 
     expect(await screen.findByText('Overlaps Linear Algebra')).toBeOnTheScreen();
   });
@@ -131,8 +131,8 @@ describe('an imported timetable', () => {
     ['The whole course', 0],
   ])('hides "%s" until it is restored', async (scope, visibleCount) => {
     await openLecture();
-    await pressButton('Hide from calendar');
-    await pressButton(scope);
+    await pressButton(/Hide from calendar/);
+    await pressButton(new RegExp(scope));
     await screen.findByText('11 – 15 · Week 2');
     expect(listWeekEvents()).toHaveLength(visibleCount);
 
@@ -177,7 +177,7 @@ describe('an imported timetable', () => {
     await selectMenuAction('Export as .ics');
     await openLecture();
     await pressButton('Edit');
-    await pickDateTime('Starts', '08:00');
+    await pickDateTime(/Starts/, '08:00');
     await pressButton('Save');
     await pressButton('Back');
 
