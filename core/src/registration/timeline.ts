@@ -1,8 +1,10 @@
 import type { RegistrationJob } from '../model/job';
-import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import { MINUTE_MS, SECOND_MS, WEEK_MS } from '../time/durations';
 
 // A lead time is counted back from `runAt`.
 export const MIN_SCHEDULING_LEAD_MS = 10 * MINUTE_MS;
+/** A session is kept alive while a Server Mode job is due within this time. */
+export const KEEP_ALIVE_LEAD_MS = WEEK_MS;
 export const PREPARATION_LEAD_MS = 15 * MINUTE_MS;
 /** From here on, a worker holds the session of a Server Mode job. */
 export const DISPATCH_LEAD_MS = 4 * MINUTE_MS;

@@ -1,6 +1,7 @@
 import { toPortalResult } from '@belfry/core/portal/PortalError';
 import { isSessionReserved } from '@belfry/core/registration/jobStates';
-import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from '@belfry/core/time/durations';
+import { KEEP_ALIVE_LEAD_MS } from '@belfry/core/registration/timeline';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@belfry/core/time/durations';
 import * as logger from 'firebase-functions/logger';
 
 import { listConnectionJobs } from '../registration/jobQueries';
@@ -15,8 +16,6 @@ import {
 } from './serverSession';
 import type { ConnectionTask, SessionServices } from './SessionServices';
 
-/** A session is kept alive while a Server Mode job is due within this time. */
-const KEEP_ALIVE_LEAD_MS = WEEK_MS;
 const IMPORT_INTERVAL_MS = 6 * HOUR_MS;
 const RETRY_DELAY_MS = 3 * MINUTE_MS;
 /** An unused session is still opened this often, which deletes it if its connection was removed. */
