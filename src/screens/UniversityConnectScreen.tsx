@@ -12,6 +12,7 @@ import { Screen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
+import { useIsKeyboardOpen } from '../ui/useIsKeyboardOpen';
 import { InstitutionList } from '../university/connect/InstitutionList';
 import { listSupportedPortals } from '../university/connectedPortal';
 import { ConnectionBanners } from '../university/ConnectionBanners';
@@ -28,6 +29,7 @@ export function UniversityConnectScreen({
   const account = useAccount();
   const [query, setQuery] = useState('');
   const isOnboarding = route.params?.isOnboarding ?? false;
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isFocused = useIsFocused();
   const hasSession = usePortalStatuses(useConnections()).some(
     ({ sessionStatus }) => sessionStatus === 'active',
@@ -77,9 +79,11 @@ export function UniversityConnectScreen({
                   onPress={() => navigation.goBack()}
                 />
               </View>
-              <Text variant="rowRegular" color="textSecondary">
-                {t('university.connect.subtitle')} {t('university.connect.independence')}
-              </Text>
+              {!isKeyboardOpen && (
+                <Text variant="rowRegular" color="textSecondary">
+                  {t('university.connect.subtitle')} {t('university.connect.independence')}
+                </Text>
+              )}
             </View>
             <ConnectionBanners />
           </>

@@ -1,12 +1,12 @@
 import type { university as english } from '../en/university';
 
 export const university: typeof english = {
-  features: { timetable: 'Stundenplan', coursework: 'Aufgaben', registration: 'Anmeldung' },
+  features: { timetable: 'Termine', coursework: 'Aufgaben', registration: 'Anmeldung' },
   calendarLink: 'Kalenderlink',
   calendarFile: 'Kalenderdatei',
   connect: {
     title: 'Finde deine Uni',
-    subtitle: 'Melde dich an und hol dir Stundenplan und Fristen.',
+    subtitle: 'Hol dir deinen Stundenplan und deine Fristen.',
     search: 'Unis durchsuchen',
     noMatchTitle: 'Keine Uni gefunden',
     noMatchMessage: 'Es geht auch mit einem Kalenderlink, einer Datei, Moodle oder Canvas.',
@@ -47,7 +47,7 @@ export const university: typeof english = {
   signIn: {
     title: 'Bei {{portal}} anmelden',
     step: '{{step}} von {{stepCount}}',
-    privacy: 'Belfry liest und speichert dein Passwort nie.',
+    privacy: 'Belfry liest dein Passwort nie.',
     verifying: 'Anmeldung wird geprüft …',
     retryHint: 'Lade die Seite neu, um es noch einmal zu versuchen.',
     skip: '{{portal}} überspringen',
