@@ -1,0 +1,65 @@
+import { PORTAL_LOGIN } from '../../testLogins';
+import type { Preview } from '../Preview';
+import { connectUniversity } from '../steps/connectUniversity';
+import { pressText, submitJob } from '../steps/jobForm';
+
+async function searchCatalogue(preview: Preview, query: string): Promise<void> {
+  await preview.enterText(preview.t('registration.catalogue.search'), query);
+  await pressText(preview, preview.t('registration.catalogue.searchFor', { query }));
+}
+
+async function captureCatalogue(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await pressText(preview, t('registration.catalogue.chooseHint'));
+  await preview.capture('jobForm-search-prompt');
+  await searchCatalogue(preview, 'Alchemy');
+  await preview.waitForText(t('registration.catalogue.noResultsTitle'));
+  await preview.capture('jobForm-search-empty');
+
+  preview.backend.simulators.banner.faults.push({
+    matchesRequest: () => true,
+    response: { status: 503 },
+  });
+  await searchCatalogue(preview, 'Geology');
+  await preview.waitForText(t('registration.catalogue.unavailableMessage'));
+  await preview.capture('jobForm-search-failed');
+  await preview.pressButton(t('common.retry'));
+  await preview.waitForText('Earthquakes');
+  await preview.capture('jobForm-search-results');
+  await pressText(preview, 'Earthquakes');
+  await preview.waitForText('CRN 40117');
+  await preview.capture('jobForm-sections');
+  await pressText(preview, 'CRN 40117');
+}
+
+/** The form on Banner, in another time zone than the phone's, and its problem states. */
+export async function runScenario(preview: Preview): Promise<void> {
+  const { t, backend } = preview;
+  backend.simulators.banner.getStudent(PORTAL_LOGIN.username).pin = '482913';
+  const userId = await preview.signIn({ credits: 1 });
+  await preview.skipOnboarding();
+  await pressText(preview, t('registration.title'));
+  await preview.capture('jobForm-not-connected');
+  await preview.pressButton(t('registration.list.connect'));
+  await connectUniversity(preview, 'chicago');
+  await pressText(preview, t('registration.title'));
+  await preview.pressButton(t('registration.form.title'));
+  await captureCatalogue(preview);
+  await submitJob(preview);
+  await preview.capture('jobForm-pin-required');
+
+  await pressText(preview, t('registration.form.date'));
+  await preview.enterText('YYYY-MM-DD', '2030-11-03');
+  await preview.pressButton(t('common.done'));
+  await preview.enterText(t('registration.form.hours'), '01');
+  await preview.capture('jobForm-repeated-time');
+
+  await preview.setOnline(false);
+  await preview.findText(t('registration.form.saveDraft')).scrollIntoViewIfNeeded();
+  await preview.capture('jobForm-offline');
+  await preview.setOnline(true);
+
+  await backend.services.firestore.doc(`users/${userId}`).update({ credits: 0 });
+  await preview.waitForText(t('registration.form.getCredits'));
+  await preview.capture('jobForm-no-credits');
+}
