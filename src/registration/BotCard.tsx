@@ -14,6 +14,7 @@ import { usePrimaryConnection } from '../university/connectionCollection';
 import { useJobs } from './jobs';
 import { JobRow } from './list/JobRow';
 import { useRegistrationConnections } from './registrationConnections';
+import { ResultDisclaimer } from './ResultDisclaimer';
 
 /** The latest result of the last 24 h and the next open job, from the result of `useJobs`. */
 function selectCurrentJobs(jobs: RegistrationJob[], nowMs: number): RegistrationJob[] {
@@ -36,18 +37,21 @@ export function BotCard(): ReactNode {
     return <Banner tone="neutral" icon="flash-off-outline" message={message} />;
   }
   return (
-    <RowGroup>
-      {currentJobs.map((job) => (
-        <JobRow key={job.id} job={job} onPress={openJobList} />
-      ))}
-      {currentJobs.length === 0 && (
-        <ListRow
-          title={t('registration.title')}
-          subtitle={t('registration.card.idle')}
-          leading={<IconTile icon="flash" />}
-          onPress={openJobList}
-        />
-      )}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {currentJobs.map((job) => (
+          <JobRow key={job.id} job={job} onPress={openJobList} />
+        ))}
+        {currentJobs.length === 0 && (
+          <ListRow
+            title={t('registration.title')}
+            subtitle={t('registration.card.idle')}
+            leading={<IconTile icon="flash" />}
+            onPress={openJobList}
+          />
+        )}
+      </RowGroup>
+      <ResultDisclaimer jobs={currentJobs} />
+    </>
   );
 }

@@ -1,8 +1,11 @@
 import type { JobMode } from '@belfry/core/model/job';
+import { KEEP_ALIVE_LEAD_MS } from '@belfry/core/registration/timeline';
+import { getLocalDate } from '@belfry/core/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatter } from '../account/formatter';
 import { Banner } from '../ui/Banner';
 import { usePortalSignIn } from './phoneSession';
 import type { ReadinessProblem } from './readiness';
@@ -55,6 +58,23 @@ export function ServerReadyBanner(): ReactNode {
       tone="success"
       icon="shield-checkmark-outline"
       message={t('registration.readiness.serverReady')}
+    />
+  );
+}
+
+export function LaterReconnectBanner({ runAt }: { runAt: number }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const day = formatter.formatDate(
+    getLocalDate(runAt - KEEP_ALIVE_LEAD_MS, formatter.timeZone),
+    'long',
+  );
+  return (
+    <Banner
+      tone="neutral"
+      icon="calendar-outline"
+      message={t('registration.readiness.distant', { day })}
+      detail={t('registration.readiness.distantDetail')}
     />
   );
 }

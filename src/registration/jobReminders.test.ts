@@ -17,6 +17,13 @@ it('reminds of a Server Mode job on the evening before', () => {
   ]);
 });
 
+it('asks for a new session a week before a Server Mode job that was scheduled earlier', () => {
+  expect(listReminders({ createdAt: Date.parse('2027-01-01T12:00:00Z') })[0]).toEqual([
+    '2027-01-06T07:00',
+    'The bot runs in a week. Reconnect now, so that the server keeps your session.',
+  ]);
+});
+
 it('uses the evening and the clock of the phone’s time zone', () => {
   expect(listReminders({}, 'America/Los_Angeles')).toEqual([
     ['2027-01-12T04:00', 'The bot runs tomorrow at 23:00. Check that your job is ready.'],

@@ -1,7 +1,11 @@
 import type { RegistrationJob } from '@belfry/core/model/job';
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 import { isJobOpen } from '@belfry/core/registration/jobStates';
-import { getFinalCheckStartMs, getPreparationStartMs } from '@belfry/core/registration/timeline';
+import {
+  getFinalCheckStartMs,
+  getPreparationStartMs,
+  KEEP_ALIVE_LEAD_MS,
+} from '@belfry/core/registration/timeline';
 import { HOUR_MS } from '@belfry/core/time/durations';
 import { addLocalDays, getLocalDate } from '@belfry/core/time/localDate';
 import { toEpochMs } from '@belfry/core/time/wallTime';
@@ -17,6 +21,7 @@ import type { ScheduledNotification } from '../services/localNotifications';
 import type { AccountScope } from '../services/scopes';
 import { listJobs, subscribeToJobs } from './jobs';
 import { getDeviceId } from './local/deviceId';
+import { needsLaterReconnect } from './needsLaterReconnect';
 
 const EVENING_TIME_MS = 20 * HOUR_MS;
 
@@ -45,6 +50,10 @@ export function planJobReminders(
     toEpochMs(Date.parse(previousDate) + EVENING_TIME_MS, formatter.timeZone),
     t(`registration.reminders.evening.${job.mode}`, { time: formatter.formatTime(job.runAt) }),
   );
+  if (needsLaterReconnect(job, job.createdAt)) {
+    const body = t('registration.reminders.keepAlive');
+    return [createReminder('reconnect', job.runAt - KEEP_ALIVE_LEAD_MS, body), eveningReminder];
+  }
   if (job.deviceId !== deviceId) return [eveningReminder];
   return [
     eveningReminder,

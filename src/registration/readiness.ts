@@ -5,6 +5,7 @@ import { useDevice } from '../services/scopes';
 import { useIsOnline } from '../sync/useIsOnline';
 import { useNowMs } from '../ui/useNowMs';
 import { getDeviceId } from './local/deviceId';
+import { needsLaterReconnect } from './needsLaterReconnect';
 import { useHasPhoneSession } from './phoneSession';
 import { useRegistrationConnection } from './registrationConnections';
 
@@ -30,6 +31,8 @@ export function useJobProblem(job: RegistrationJob): ReadinessProblem | null {
   const accessProblem = useAccessProblem(job.mode, job.connectionId);
   const runsOnOtherPhone = useRunsOnOtherPhone(job);
   const isOnline = useIsOnline();
+  const nowMs = useNowMs();
   if (runsOnOtherPhone || (job.state !== 'scheduled' && job.state !== 'preparing')) return null;
+  if (accessProblem === 'session_expired' && needsLaterReconnect(job, nowMs)) return null;
   return job.mode === 'local' && !isOnline ? 'no_network' : accessProblem;
 }

@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@belfry/core/time/durations';
 import { act, screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
-import { listUserDocuments, readDocument } from '../../test/support/backend';
+import { TISS_DEMO_TARGETS } from '../../dev/simulators/tiss/demoTargets';
+import { readDocument } from '../../test/support/backend';
 import { enterText, openLink, pressButton } from '../../test/support/interactions';
 import {
   allowServerAccess,
@@ -49,6 +50,15 @@ describe('New job', () => {
     await enterRunTime(Date.now() + 12 * MINUTE_MS);
 
     expect(await screen.findByText(/cannot be cancelled/)).toBeOnTheScreen();
+  });
+
+  it('warns when the group overlaps a class in the calendar', async () => {
+    const { tiss } = (await launchBot({ importsTimetable: true })).simulators;
+    tiss.updateTarget(TISS_DEMO_TARGETS.group, { meetings: [tiss.getNextClass('107.254')] });
+
+    await chooseGroup();
+
+    expect(screen.getByText(/^Overlaps Statistics on /)).toBeOnTheScreen();
   });
 
   it('warns when notifications are denied', async () => {

@@ -56,7 +56,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
       footer={<JobActions job={job} />}
     >
       {isJobOpen(job) && <JobWarnings job={job} />}
-      {job.result !== null && <ResultBanner result={job.result} />}
+      <ResultBanner job={job} />
       <JobTimeline job={job} />
       {isJobOpen(job) && <Banner tone="info" message={t('registration.disclaimer')} />}
     </ScrollScreen>

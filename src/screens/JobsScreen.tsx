@@ -12,6 +12,7 @@ import { JobSections } from '../registration/list/JobSections';
 import { NoConnectionState } from '../registration/NoConnectionState';
 import { NotificationWarning } from '../registration/NotificationWarning';
 import { useRegistrationConnections } from '../registration/registrationConnections';
+import { ResultDisclaimer } from '../registration/ResultDisclaimer';
 import { useIsOnline } from '../sync/useIsOnline';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -64,6 +65,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactNode {
       )}
       {jobs.some(isJobOpen) && <NotificationWarning />}
       <JobSections jobs={jobs} drafts={drafts} />
+      <ResultDisclaimer jobs={jobs} />
       <ServerAccessRows />
     </ScrollScreen>
   );

@@ -17,7 +17,7 @@ export function createJobRecord(properties = {}) {
     state: 'scheduled',
     result: null,
     refunded: false,
-    createdAt: 0,
+    createdAt: Date.parse('2027-01-11T12:00:00Z'),
     updatedAt: 0,
     ...properties,
   };

@@ -26,13 +26,18 @@ export function createSkippingClock() {
   };
 }
 
-/** Opens the app on the job list, connected to a demo university. */
-export async function launchBot({ credits = 1, campus = 'vienna' } = {}) {
+/** Opens the app on the job list, connected to a demo university. Importing its semester is slow. */
+export async function launchBot({ credits = 1, campus = 'vienna', importsTimetable = false } = {}) {
   const phone = createPhone({
     clock: createSkippingClock(),
     setKeepAwake: jest.fn(async () => {}),
   });
-  const app = await launchConnected({ student: await createStudent({ credits }), phone, campus });
+  const app = await launchConnected({
+    student: await createStudent({ credits }),
+    phone,
+    campus,
+    connectorSupports: { timetable: importsTimetable, coursework: false, registration: true },
+  });
   phone.clock.portals.push(app.simulators.tiss, app.simulators.banner);
   await openLink(phone, 'belfry://jobs');
   return app;

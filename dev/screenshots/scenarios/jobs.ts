@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@belfry/core/time/durations';
 import { queryOpenJobs } from '../../../functions/src/registration/jobQueries';
 import { advanceJob } from '../../backend/advanceJob';
 import { runScheduledFunction } from '../../backend/runScheduledFunction';
+import { TISS_DEMO_TARGETS } from '../../simulators/tiss/demoTargets';
 import type { Preview } from '../Preview';
 import { connectUniversity } from '../steps/connectUniversity';
 import { openTargets, pressText, submitJob, waitForJobDetail } from '../steps/jobForm';
@@ -57,6 +58,8 @@ async function captureServerRun(preview: Preview, userId: string): Promise<void>
 
 async function captureFailedLocalRun(preview: Preview, userId: string): Promise<void> {
   const { t } = preview;
+  const { tiss } = preview.backend.simulators;
+  tiss.updateTarget(TISS_DEMO_TARGETS.fullGroup, { meetings: [tiss.getNextClass('107.254')] });
   await preview.pressButton(t('registration.form.title'));
   await openTargets(preview, 'group', 'Algorithms');
   await pressText(preview, 'Tutorial C');
@@ -93,7 +96,7 @@ async function captureList(preview: Preview): Promise<void> {
 
 async function captureWarnings(preview: Preview): Promise<void> {
   const { t } = preview;
-  await pressText(preview, t('registration.states.succeeded'));
+  await pressText(preview, t('registration.states.scheduled'));
   await pressText(preview, t('registration.access.title'));
   await preview.capture('jobs-server-access-allowed');
   await preview.pressButton(t('registration.access.revoke'));
@@ -101,6 +104,7 @@ async function captureWarnings(preview: Preview): Promise<void> {
   await preview.pressButton(t('registration.access.confirm'));
   await preview.waitForText(t('registration.access.revoked'));
   await preview.pressButton(t('common.close'));
+  await preview.findText(t('registration.access.revoked')).waitFor({ state: 'hidden' });
   await preview.page.evaluate(() => {
     window.belfry.localNotifications.permission = 'blocked';
   });

@@ -14,7 +14,7 @@ export function CourseTile({ course }: { course: CatalogueCourse }): ReactNode {
   return (
     <InitialsTile
       name={course.title}
-      initials={shortName.slice(0, MAX_INITIALS_LENGTH)}
+      initials={shortName.slice(0, MAX_INITIALS_LENGTH).toUpperCase()}
       color={ownCourse?.color}
     />
   );

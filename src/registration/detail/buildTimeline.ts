@@ -34,7 +34,7 @@ function describeResult({ t, job }: TimelineContext): TimelineStep {
   return { status, title: t(`registration.reasons.${result.reason}`), detail, at };
 }
 
-function listRemainingSteps(context: TimelineContext): TimelineStep[] {
+function listRemainingSteps(context: TimelineContext, hasLoggedSteps: boolean): TimelineStep[] {
   const { t, formatter, job } = context;
   const detail = t(`registration.timeline.waitingDetail.${job.mode}`);
   const waiting = { title: t('registration.timeline.waiting'), detail };
@@ -43,7 +43,9 @@ function listRemainingSteps(context: TimelineContext): TimelineStep[] {
     title: t('registration.timeline.result'),
     detail: t('registration.timeline.resultPending'),
   };
-  switch (job.state) {
+  // A phone starts its checks up to 60 s before the dispatcher sets `preparing`.
+  const state = job.state === 'scheduled' && hasLoggedSteps ? 'preparing' : job.state;
+  switch (state) {
     case 'scheduled': {
       const time = formatter.formatTime(getPreparationStartMs(job));
       const checks = {
@@ -70,5 +72,6 @@ export function buildTimeline(context: TimelineContext, log: JobEvent[]): Timeli
     detail: t('registration.timeline.reserved', { count: job.creditCost }),
     at: job.createdAt,
   };
-  return [scheduled, ...listLoggedSteps(context, log), ...listRemainingSteps(context)];
+  const loggedSteps = listLoggedSteps(context, log);
+  return [scheduled, ...loggedSteps, ...listRemainingSteps(context, loggedSteps.length > 0)];
 }

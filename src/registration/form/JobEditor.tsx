@@ -80,8 +80,8 @@ export function JobEditor({
       <RunTimeFields form={form} />
       <ModeFields form={form} />
       <NotificationWarning />
-      <Banner tone="info" message={t('registration.disclaimer')} />
       <StudyCodeField form={form} />
+      <Banner tone="info" message={t('registration.disclaimer')} />
       <DraftActions form={form} draftId={jobId} onDone={closeEditor} />
       <ConfirmDialog
         {...submission.notice}

@@ -10,11 +10,14 @@ import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useNowMs } from '../../ui/useNowMs';
 import { MODE_ICONS } from '../jobAppearance';
+import { needsLaterReconnect } from '../needsLaterReconnect';
 import { useAccessProblem } from '../readiness';
-import { ReadinessBanner, ServerReadyBanner } from '../ReadinessBanner';
+import { LaterReconnectBanner, ReadinessBanner, ServerReadyBanner } from '../ReadinessBanner';
 import { FieldNote } from './FieldNote';
 import type { JobForm } from './jobForm';
+import { parseRunTime } from './runTime';
 
 const MODES: JobMode[] = ['server', 'local'];
 
@@ -53,7 +56,12 @@ function ModeCard({ mode, isSelected, onPress }: ModeCardProps): ReactNode {
 export function ModeFields({ form: { control } }: { form: JobForm }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const connectionId = useWatch({ control, name: 'connectionId' });
+  const [connectionId, runTime, timeZone] = useWatch({
+    control,
+    name: ['connectionId', 'time', 'timeZone'],
+  });
+  const time = parseRunTime(runTime, timeZone);
+  const nowMs = useNowMs();
   const { value: selectedMode, onChange } = useController({ control, name: 'mode' }).field;
   const problem = useAccessProblem(selectedMode, connectionId);
   return (
@@ -73,6 +81,9 @@ export function ModeFields({ form: { control } }: { form: JobForm }): ReactNode 
         <ReadinessBanner problem={problem} mode={selectedMode} connectionId={connectionId} />
       )}
       {problem === null && selectedMode === 'server' && <ServerReadyBanner />}
+      {time.ok && needsLaterReconnect({ mode: selectedMode, runAt: time.runAt }, nowMs) && (
+        <LaterReconnectBanner runAt={time.runAt} />
+      )}
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { getPreparationStartMs, MIN_SCHEDULING_LEAD_MS } from '@belfry/core/regi
 import { SECOND_MS } from '@belfry/core/time/durations';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../account/formatter';
@@ -47,6 +47,7 @@ export function ScheduleFooter({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasCredits = useProfile((profile) => profile.credits >= JOB_CREDIT_COST);
+  const hasFieldError = Object.keys(useFormState({ control: form.control }).errors).length > 0;
   const { refusal, submit } = submission;
   const isBusy = submission.isSubmitting || submission.isScheduled;
 
@@ -85,7 +86,13 @@ export function ScheduleFooter({
         isLoading={isBusy}
         onPress={submit}
       />
-      <CancellationNote form={form} />
+      {hasFieldError ? (
+        <Text variant="secondary" color="danger" align="center">
+          {t('registration.form.invalid')}
+        </Text>
+      ) : (
+        <CancellationNote form={form} />
+      )}
     </>
   );
 }

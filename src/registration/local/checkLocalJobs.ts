@@ -3,6 +3,7 @@ import { checkJobs, toFailureReason } from '@belfry/core/registration/checkJobs'
 
 import type { AccountScope } from '../../services/scopes';
 import { runWithPortal, verifyPortalSession } from '../../university/portalSessions';
+import { isHeldForRegistration } from '../../university/sessions/portalHolds';
 import { hasPhoneSession } from '../phoneSession';
 import { toConnectedPortal, type RegistrationConnection } from '../registrationConnections';
 import { reportEvent } from './jobReports';
@@ -51,6 +52,8 @@ export async function checkPortal(
     for (const { id } of jobs) reportEvent(account, id, { step: 'session_check', at, failure });
     return;
   }
+  // A run that has started meanwhile does its own check, and no request may overlap its requests.
+  if (isHeldForRegistration(account, portal)) return;
   await runWithPortal(account, portal, (context) =>
     checkJobs(
       {

@@ -39,6 +39,23 @@ it('registers once while another screen is open', async () => {
   expect(phone.setKeepAwake.mock.calls).toEqual([[true], [false]]);
 });
 
+it('stores the start of an attempt only after its binding request', async () => {
+  const { phone, tiss, job } = await launchWithLocalJob();
+  const { multiSet } = phone.keyValueStore;
+  let bindingRequestCount;
+  phone.keyValueStore.multiSet = (entries) => {
+    if (entries.some(([, text]) => text.includes('"step":"started"'))) {
+      bindingRequestCount ??= tiss.requests.filter(tiss.isBindingRequest).length;
+    }
+    return multiSet(entries);
+  };
+
+  await moveJob(job, tiss, LOCAL_LEAD_TIME_MS);
+  await screen.findByText('Succeeded');
+
+  expect(bindingRequestCount).toBe(1);
+});
+
 it('registers on Banner after a cold start, with a PIN that is stored encrypted', async () => {
   const { student, phone, simulators } = await launchBot({ campus: 'chicago' });
   simulators.banner.getStudent(PORTAL_LOGIN.username).pin = PIN;
