@@ -1,7 +1,6 @@
 import type { CourseColor } from '@belfry/core/model/course';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   useTheme as usePaperTheme,
   configureFonts,
   type MD3Theme,
@@ -22,14 +21,16 @@ export type Theme = MD3Theme & {
   courseColors: Record<CourseColor, CoursePalette>;
 };
 
+/** Paper's Babel plugin cannot map `MD3DarkTheme`, so importing it would bundle all of Paper. */
 function createTheme(
-  base: MD3Theme,
+  scheme: 'light' | 'dark',
   colors: Record<ColorRole, string>,
   courseColors: Theme['courseColors'],
 ): Theme {
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     courseColors,
     fonts: {
       ...configureFonts({
@@ -39,7 +40,7 @@ function createTheme(
       labelLarge: TYPOGRAPHY.button,
     },
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onPrimaryContainer: colors.primary,
       secondary: colors.primary,
@@ -66,8 +67,8 @@ function createTheme(
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, LIGHT_COURSE_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, DARK_COURSE_COLORS);
+export const LIGHT_THEME = createTheme('light', LIGHT_COLORS, LIGHT_COURSE_COLORS);
+export const DARK_THEME = createTheme('dark', DARK_COLORS, DARK_COURSE_COLORS);
 
 export function useTheme(): Theme {
   return usePaperTheme<Theme>();

@@ -62,6 +62,8 @@ const useStyles = createStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     minHeight: TOUCH_TARGET_SIZE,
     color: colors.text,
     fontFamily: TYPOGRAPHY.body.fontFamily,
