@@ -1,6 +1,6 @@
 import './src/platform/intlPolyfills';
 
-import { registerApp } from './src/app/registerApp';
+import { registerApp, registerConfigurationNotice } from './src/app/registerApp';
 import { createFirestorePushReceiver } from './src/notifications/createFirestorePushReceiver';
 import { createFirebaseServices } from './src/platform/firebase';
 import { createPhoneServices } from './src/platform/phoneServices';
@@ -9,13 +9,17 @@ import { readReleaseConfig } from './src/platform/releaseConfig';
 
 const config = readReleaseConfig();
 const phoneServices = createPhoneServices();
-const firebase = createFirebaseServices(config.firebase);
 
-registerApp({
-  ...phoneServices,
-  firebase,
-  platformSignIn: createPlatformSignIn(config.googleWebClientId),
-  push: createFirestorePushReceiver(firebase.firestore, phoneServices.logger),
-  billing: null,
-  mediaStore: null,
-});
+if (config.ok) {
+  const firebase = createFirebaseServices(config.firebase);
+  registerApp({
+    ...phoneServices,
+    firebase,
+    platformSignIn: createPlatformSignIn(config.googleWebClientId),
+    push: createFirestorePushReceiver(firebase.firestore, phoneServices.logger),
+    billing: null,
+    mediaStore: null,
+  });
+} else {
+  registerConfigurationNotice(phoneServices, config.missingVariables);
+}

@@ -1,35 +1,29 @@
 import type { FirebaseOptions } from 'firebase/app';
 
-interface ReleaseConfig {
-  firebase: FirebaseOptions;
-  googleWebClientId: string;
-}
+type ReleaseConfig =
+  | { ok: true; firebase: FirebaseOptions; googleWebClientId: string }
+  | { ok: false; missingVariables: string[] };
 
-function requireVariable(name: string, value: string | undefined): string {
-  if (!value) throw new Error(`${name} is not set. Copy .env.example to .env and fill it in.`);
-  return value;
-}
-
-/** Expo inlines a variable only where its full name is written out. */
 export function readReleaseConfig(): ReleaseConfig {
+  // Expo inlines a variable only where its full name is written out.
+  const values = {
+    FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY ?? '',
+    FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID ?? '',
+    FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID ?? '',
+    GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID ?? '',
+  };
+  const missingVariables = Object.entries(values)
+    .filter(([, value]) => value === '')
+    .map(([name]) => `EXPO_PUBLIC_${name}`);
+  if (missingVariables.length > 0) return { ok: false, missingVariables };
+
   return {
+    ok: true,
     firebase: {
-      apiKey: requireVariable(
-        'EXPO_PUBLIC_FIREBASE_API_KEY',
-        process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-      ),
-      projectId: requireVariable(
-        'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
-        process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-      ),
-      appId: requireVariable(
-        'EXPO_PUBLIC_FIREBASE_APP_ID',
-        process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
-      ),
+      apiKey: values.FIREBASE_API_KEY,
+      projectId: values.FIREBASE_PROJECT_ID,
+      appId: values.FIREBASE_APP_ID,
     },
-    googleWebClientId: requireVariable(
-      'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
-      process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
-    ),
+    googleWebClientId: values.GOOGLE_WEB_CLIENT_ID,
   };
 }
