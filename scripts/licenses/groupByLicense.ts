@@ -2,6 +2,7 @@ import type { License } from '../../src/settings/licenses';
 import type { AppPackage } from './readAppPackages';
 
 const COPYRIGHT_LINE = /^[ \t#*]*Copyright (?:\([cC]\)|©|\d{4}|(?!License|Holder)[A-Z]).*$/gm;
+const DECORATION_PATTERN = /[-=*]{4,}|^[*#]+|\*$/gm;
 
 /** For `A OR B` the first licence is chosen. For `A AND B` the files are in the same order. */
 function listLicenseIds({ name, license }: AppPackage): string[] {
@@ -12,7 +13,7 @@ function listLicenseIds({ name, license }: AppPackage): string[] {
 function toParagraphs(text: string): string[] {
   return text
     .replace(COPYRIGHT_LINE, '')
-    .replace(/[-=*]{4,}/g, '')
+    .replace(DECORATION_PATTERN, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter((paragraph) => paragraph !== '');

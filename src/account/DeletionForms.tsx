@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { EmailAuthProvider, type AuthCredential } from 'firebase/auth';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ async function deleteAndNotify(device: DeviceScope, credential: AuthCredential):
 export function PasswordDeletionForm({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ password: createAccountSchemas(t).password })),
     defaultValues: { password: '' },
   });
@@ -33,6 +33,9 @@ export function PasswordDeletionForm({ email }: { email: string }): ReactNode {
       deleteAndNotify(device, EmailAuthProvider.credential(email, password)),
     ),
   );
+  useEffect(() => {
+    if (deletion.errorMessage !== null) setError('password', { message: deletion.errorMessage });
+  }, [deletion.errorMessage, setError]);
   const reset = useAsyncAction(async () => {
     await requestPasswordReset(device, email);
     showToast(t('settings.deletion.resetSent', { email }));
@@ -46,7 +49,6 @@ export function PasswordDeletionForm({ email }: { email: string }): ReactNode {
         isSecret
         autoComplete="current-password"
       />
-      {deletion.errorMessage !== null && <Banner tone="danger" message={deletion.errorMessage} />}
       <Button
         variant="danger"
         label={t('settings.deletion.submit')}

@@ -33,6 +33,11 @@ export function ManageSection(): ReactNode {
           onPress={() => navigation.navigate('BrowserLink')}
         />
         <ListRow
+          icon="ban-outline"
+          title={t('settings.destinations.BlockedUsers')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <ListRow
           icon="file-tray-outline"
           title={t('settings.destinations.Notifications')}
           onPress={() => navigation.navigate('Notifications')}

@@ -25,7 +25,7 @@ export const settings: typeof english = {
   about: 'Über Belfry',
   version: 'Version',
   independence:
-    'Belfry ist unabhängig von jeder Hochschule. Prüfe Termine und Anmeldungen im System deiner Hochschule.',
+    'Belfry ist unabhängig von jeder Universität. Prüfe Termine und Anmeldungen im System deiner Uni.',
   notifications: {
     title: 'Mitteilungen',
     off: 'Aus',
@@ -38,13 +38,13 @@ export const settings: typeof english = {
     delivery:
       'Erinnerungen kommen auch, wenn Belfry geschlossen ist. Neuigkeiten kommen, solange die App offen ist, oder beim nächsten Öffnen.',
     categories: {
-      deadlines: { title: 'Fristen', detail: 'Einen Tag und 3 Stunden vorher, nie nachts' },
+      deadlines: { title: 'Fristen', detail: '24 und 3 Stunden vorher, nie nachts' },
       exams: { title: 'Prüfungen', detail: 'Eine Woche, einen Tag und eine Stunde vorher' },
       classes: { title: 'Kurstermine', detail: '15 Minuten vorher, mit Raum' },
       registration: { title: 'Anmelde-Bot', detail: 'Warnungen vor dem Versuch und das Ergebnis' },
-      session: { title: 'Hochschul-Login', detail: 'Wenn du dich neu verbinden musst' },
+      session: { title: 'Uni-Login', detail: 'Wenn du dich neu verbinden musst' },
       changes: { title: 'Stundenplan', detail: 'Neue Räume, Zeiten und Absagen' },
-      replies: { title: 'Antworten', detail: 'In Threads, denen du folgst' },
+      replies: { title: 'Antworten', detail: 'In Themen, denen du folgst' },
     },
   },
   storedData: {
@@ -63,8 +63,8 @@ export const settings: typeof english = {
   },
   facts: {
     password: {
-      title: 'Dein Hochschul-Passwort',
-      detail: 'Du gibst es auf der Seite deiner Hochschule ein. Belfry liest es nicht.',
+      title: 'Dein Uni-Passwort',
+      detail: 'Du gibst es auf der Seite deiner Uni ein. Belfry liest es nicht.',
     },
     tracking: { title: 'Wie du die App nutzt', detail: 'Belfry hat weder Werbung noch Tracking.' },
     secrets: {
@@ -72,7 +72,7 @@ export const settings: typeof english = {
       detail: 'Verschlüsselt. Sie verlassen das Handy nur in einem Backup, das du exportierst.',
     },
     sessions: {
-      title: 'Hochschul-Sitzungen und Kalender-Links',
+      title: 'Uni-Sitzungen und Kalender-Links',
       detail: 'Verschlüsselt. Beim Abmelden werden sie entfernt.',
     },
     profile: {
@@ -101,7 +101,7 @@ export const settings: typeof english = {
     },
     deletedAccess: {
       title: 'Deine Verbindungen',
-      detail: 'Hochschul-Sitzungen, Server-Zugriff und gekoppelte Browser.',
+      detail: 'Uni-Sitzungen, Server-Zugriff und gekoppelte Browser.',
     },
     deletedPosts: {
       title: 'Deine Beiträge und Stimmen',
@@ -112,7 +112,7 @@ export const settings: typeof english = {
       detail: 'Sie bleiben auf diesem Handy und funktionieren ohne Konto.',
     },
     keptEnrolments: {
-      title: 'Dein Hochschul-Konto',
+      title: 'Dein Uni-Konto',
       detail: 'Bereits erfolgte Anmeldungen bleiben bestehen.',
     },
     holidays: {
@@ -129,7 +129,7 @@ export const settings: typeof english = {
     action: 'Abmelden',
     title: 'Von Belfry abmelden?',
     message:
-      'Kalender, Erinnerungen und Hochschul-Sitzungen werden von diesem Handy entfernt. Authenticator-Einträge bleiben.',
+      'Kalender, Erinnerungen und Uni-Sitzungen werden von diesem Handy entfernt. Authenticator-Einträge bleiben.',
     unsynced_one: '{{count}} Änderung ist noch nicht synchronisiert und geht verloren.',
     unsynced_other: '{{count}} Änderungen sind noch nicht synchronisiert und gehen verloren.',
     localJobs_one:

@@ -17,7 +17,7 @@ export const settings = {
     Courses: 'Courses',
     HiddenItems: 'Hidden items',
     BrowserLink: 'Browser Link',
-    BlockedUsers: 'Blocked students',
+    BlockedUsers: 'Blocked people',
     Notifications: 'Recent updates',
   },
   about: 'About',
@@ -36,7 +36,7 @@ export const settings = {
     delivery:
       'Reminders arrive even when Belfry is closed. Updates arrive while it’s open, or the next time you open it.',
     categories: {
-      deadlines: { title: 'Deadlines', detail: 'A day and 3 hours before, never at night' },
+      deadlines: { title: 'Deadlines', detail: '24 and 3 hours before, never at night' },
       exams: { title: 'Exams', detail: 'A week, a day and an hour before' },
       classes: { title: 'Classes', detail: '15 minutes before, with the room' },
       registration: {

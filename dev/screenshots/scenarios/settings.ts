@@ -1,0 +1,49 @@
+import { connectUniversity } from '../steps/connectUniversity';
+import type { Preview } from '../Preview';
+
+async function captureScreen(preview: Preview, rowText: string, name: string): Promise<void> {
+  await preview.findText(rowText).click();
+  await preview.capture(`settings-${name}`);
+}
+
+async function captureAbout(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await captureScreen(preview, t('settings.storedData.title'), 'stored-data');
+  await preview.pressButton(t('common.back'));
+  await captureScreen(preview, t('settings.licenses.title'), 'licenses');
+  await captureScreen(preview, '0BSD', 'license');
+  await preview.pressButton(t('common.back'));
+  await preview.pressButton(t('common.back'));
+}
+
+async function captureDeletion(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await captureScreen(preview, t('settings.deletion.title'), 'delete');
+  await preview.pressButton(t('common.continue'));
+  await preview.enterText(t('account.password'), 'wrong-password');
+  await preview.pressButton(t('settings.deletion.submit'));
+  await preview.waitForText(t('account.errors.wrongPassword'));
+  await preview.capture('settings-delete-confirm');
+  await preview.pressButton(t('common.back'));
+  await preview.pressButton(t('common.back'));
+}
+
+export async function runScenario(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  await preview.signIn({ plan: 'pro', credits: 3 });
+  await connectUniversity(preview);
+  await preview.openLink('belfry://settings');
+  await preview.capture('settings-top');
+  await captureScreen(preview, '@belfry.test', 'name');
+  await preview.pressButton(t('common.close'));
+  await captureAbout(preview);
+  await captureDeletion(preview);
+  await preview.capture('settings-bottom');
+
+  await page.evaluate(() => (window.belfry.localNotifications.permission = 'blocked'));
+  await captureScreen(preview, t('settings.notifications.title'), 'notifications');
+  await preview.setOnline(false);
+  await page.getByRole('switch').first().click();
+  await preview.pressButton(t('common.back'));
+  await captureScreen(preview, t('settings.signOut.action'), 'sign-out');
+}

@@ -1,0 +1,82 @@
+import { HOUR_MS } from '@belfry/core/time/durations';
+
+import { addLedgerEntry } from '../../../functions/src/billing/addLedgerEntry';
+import type { FakeBilling } from '../../fakes/fakeBilling';
+import type { Preview } from '../Preview';
+
+async function configureBilling(
+  { page }: Preview,
+  settings: Partial<FakeBilling['settings']>,
+): Promise<void> {
+  await page.evaluate(
+    (values) => Object.assign((window.belfry.billing as FakeBilling).settings, values),
+    settings,
+  );
+}
+
+async function addRefundedJob({ backend }: Preview, userId: string): Promise<void> {
+  const { firestore, clock } = backend.services;
+  await firestore.runTransaction(async (transaction) => {
+    for (const [reason, delta, ageHours] of [
+      ['job_reserve', -1, 50],
+      ['job_refund', 1, 26],
+    ] as const) {
+      const entry = { id: `${reason}_${userId}`, userId, reason, delta, jobId: null };
+      addLedgerEntry(firestore, transaction, {
+        ...entry,
+        at: clock.getNowMs() - ageHours * HOUR_MS,
+      });
+    }
+  });
+}
+
+async function captureRefusals(preview: Preview): Promise<void> {
+  const { t } = preview;
+  for (const purchaseStatus of ['cancelled', 'failed'] as const) {
+    await configureBilling(preview, { purchaseStatus });
+    await preview.pressButton(t('billing.subscribe', { name: 'Pro' }));
+    await preview.capture(`store-${purchaseStatus}`);
+  }
+  await configureBilling(preview, { restoresPro: false });
+  await preview.pressButton(t('billing.restore'));
+  await preview.capture('store-nothing-to-restore');
+}
+
+export async function runScenario(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  const userId = await preview.signIn();
+  await preview.skipOnboarding();
+  await preview.setOnline(false);
+  await preview.openLink('belfry://store');
+  await preview.capture('store-offline');
+  await preview.setOnline(true);
+  await preview.waitForText(t('billing.packs.title'));
+  await preview.capture('store-free');
+  await preview.pressButton(t('billing.history.open'));
+  await preview.waitForText(t('billing.history.emptyTitle'));
+  await preview.capture('store-history-empty');
+  await preview.pressButton(t('common.back'));
+
+  await captureRefusals(preview);
+  await configureBilling(preview, { purchaseStatus: 'purchased' });
+  await preview.pressButton(t('billing.subscribe', { name: 'Pro' }));
+  await preview.waitForText(t('billing.outcomes.purchased.message'));
+  await page.getByTestId('credit-balance').scrollIntoViewIfNeeded();
+  await preview.capture('store-purchased');
+
+  await addRefundedJob(preview, userId);
+  await preview.pressButton(t('billing.history.open'));
+  await preview.waitForText(t('billing.history.reasons.job_refund'));
+  await preview.capture('store-history');
+  await preview.pressButton(t('common.back'));
+
+  // A request that is never answered keeps the purchase running.
+  await page.route('**/redeemReceipt', () => {});
+  await preview.findText(t('billing.packs.jobs', { count: 3 })).click();
+  await preview.capture('store-purchasing');
+
+  await preview.pressButton(t('common.back'));
+  await page.evaluate(() => (window.belfry.billing = null));
+  await preview.openLink('belfry://store');
+  await preview.capture('store-unavailable');
+}
