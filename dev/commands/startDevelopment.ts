@@ -8,10 +8,12 @@ import { startDemoServers, type DemoBackend } from '../backend/startDemoServers'
 import { getStateDirectory, startEmulators } from '../backend/startEmulators';
 import { startMetro } from '../backend/startMetro';
 import { createEnvironment, DEVELOPMENT_PORT_BASE, getOrigin, LOOPBACK_HOST } from '../environment';
+import { buildDevExtension } from '../extension/buildDevExtension';
 import { seedEmulators } from '../seed/seedEmulators';
 import { MODERATOR_LOGIN, PORTAL_LOGIN, STUDENT_LOGIN } from '../testLogins';
 
 const DISPATCH_INTERVAL_MS = 5000;
+const EXTENSION_DIRECTORY = 'dev/extension/build';
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -35,6 +37,7 @@ Belfry is running. Ctrl-C stops everything.
   Banner simulator    ${simulators.banner.portal.baseUrl}
   Canvas simulator    ${simulators.canvas.portal.baseUrl}
   Calendar feed       ${simulators.calendarFeed.feedUrl}
+  Chrome extension    ${EXTENSION_DIRECTORY} (load it unpacked)
   Logs                ${getStateDirectory(environment)}
 
   Belfry student      ${STUDENT_LOGIN.email} / ${STUDENT_LOGIN.password}
@@ -59,6 +62,7 @@ runCommand(async (addCleanup) => {
     startMetro(environment, 'metro').then(addCleanup),
     startMetro(environment, 'preview').then(addCleanup),
   ]);
+  buildDevExtension(environment, EXTENSION_DIRECTORY);
   printSummary(backend);
 
   for (;;) {

@@ -27,3 +27,9 @@ export async function pickDateTime(rowTitle, text) {
   await enterText(text.includes(':') ? 'HH:MM' : 'YYYY-MM-DD', text);
   await pressButton('Done');
 }
+
+/** Opens an `ActionMenu` and selects one of its items. */
+export async function selectMenuItem(menuLabel, itemLabel) {
+  await pressButton(menuLabel);
+  await fireEvent.press(await screen.findByText(itemLabel));
+}
