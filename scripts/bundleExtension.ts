@@ -31,6 +31,7 @@ export function bundleExtension({ relayUrl, outputDirectory }: ExtensionOptions)
     },
     outdir: outputDirectory,
     bundle: true,
+    minify: true,
     loader: { '.ttf': 'file' },
     define: { RELAY_URL: JSON.stringify(relayUrl) },
     logLevel: 'warning',

@@ -54,7 +54,8 @@ export function useCodeAutofill({ host, onFill }: AutofillTarget): CodeAutofill 
     if (!isMounted.current || state.status === 'cancelled') return;
     if (state.status === 'key-missing') return showToast(t('authenticator.missingKey.title'));
     if (state.status !== 'unlocked') return showToast(t('authenticator.lock.failed'));
-    if (entry === null) return setIsPickerOpen(true);
+    setIsPickerOpen(entry === null);
+    if (entry === null) return;
 
     const code = state.getCode(entry, device.services.clock.getNowMs());
     if (code === null) return showToast(t('authenticator.list.damaged'));

@@ -61,7 +61,10 @@ export function ManualEntryFields({ control }: FieldsProps): ReactNode {
         name="secret"
         label={t('authenticator.fields.secret')}
         hint={t('authenticator.fields.secretHint')}
-        isSecret
+        // Android keyboards learn no words from this input type.
+        keyboardType="visible-password"
+        autoCapitalize="characters"
+        autoCorrect={false}
         autoComplete="off"
       />
       {showsAdvanced ? (

@@ -1,5 +1,6 @@
 import { formatCode } from '@belfry/core/relay/formatCode';
 import { SECOND_MS } from '@belfry/core/time/durations';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
-import { CircularTimer } from '../../ui/CircularTimer';
 import { InitialsTile } from '../../ui/IconTile';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
@@ -17,6 +17,7 @@ import { getEntryFullName, getEntrySubtitle, getEntryTitle } from '../entryNames
 import { getRemainingSec } from '../totp';
 import type { CodeReader } from '../vault/createCodeReader';
 import type { AuthEntry } from '../vault/entries';
+import { CodeLine } from './CodeLine';
 
 const EXPIRY_WARNING_SEC = 5;
 
@@ -29,47 +30,20 @@ interface CodeCardProps {
   onCopy: () => void;
 }
 
-function CodeLine({
-  entry,
-  getCode,
-  nowMs,
-  isCopied,
-  code,
-}: CodeCardProps & { code: string }): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const remainingSec = getRemainingSec(entry.periodSec, nowMs);
-  const isExpiring = remainingSec <= EXPIRY_WARNING_SEC;
-  const nextCode = isExpiring ? getCode(entry, nowMs + entry.periodSec * SECOND_MS) : null;
+function DetailText({ text }: { text: string }): ReactNode {
+  if (text === '') return null;
   return (
-    <View style={styles.codeLine}>
-      <View style={styles.codes}>
-        <Text variant="code" color={isExpiring ? 'danger' : 'text'} maxFontSizeMultiplier={1.3}>
-          {formatCode(code)}
-        </Text>
-        {isCopied && (
-          <Pill label={t('authenticator.list.copied')} tone="success" icon="checkmark" />
-        )}
-        {!isCopied && nextCode !== null && (
-          <Text variant="secondary" color="textSecondary">
-            {t('authenticator.list.next', { code: formatCode(nextCode) })}
-          </Text>
-        )}
-      </View>
-      <CircularTimer
-        size={36}
-        strokeWidth={3.5}
-        fraction={remainingSec / entry.periodSec}
-        color={isExpiring ? colors.danger : colors.primary}
-        trackColor={colors.surfaceInset}
-      >
-        <Text variant="pill" allowFontScaling={false}>
-          {remainingSec}
-        </Text>
-      </CircularTimer>
-    </View>
+    <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+      {text}
+    </Text>
   );
+}
+
+function renderNote(t: TFunction, isCopied: boolean, nextCode: string | null): ReactNode {
+  if (isCopied)
+    return <Pill label={t('authenticator.list.copied')} tone="success" icon="checkmark" />;
+  if (nextCode === null) return null;
+  return <DetailText text={t('authenticator.list.next', { code: formatCode(nextCode) })} />;
 }
 
 export function CodeCard(props: CodeCardProps): ReactNode {
@@ -80,7 +54,12 @@ export function CodeCard(props: CodeCardProps): ReactNode {
   const code = getCode(entry, nowMs);
   const name = getEntryFullName(t, entry);
   const title = getEntryTitle(t, entry);
-  const subtitle = getEntrySubtitle(entry);
+  const remainingSec = getRemainingSec(entry.periodSec, nowMs);
+  const isExpiring = remainingSec <= EXPIRY_WARNING_SEC;
+  const nextCode = isExpiring ? getCode(entry, nowMs + entry.periodSec * SECOND_MS) : null;
+  const note = renderNote(t, isCopied, nextCode);
+  // Beside eight digits the note would wrap, which would change the card's height every period.
+  const isNoteInline = entry.digits === 6;
   // Spaces make a screen reader say the digits one by one.
   const spokenCode = code === null ? t('authenticator.list.damaged') : [...code].join(' ');
   return (
@@ -97,18 +76,20 @@ export function CodeCard(props: CodeCardProps): ReactNode {
             <Text variant="row" numberOfLines={1}>
               {title}
             </Text>
-            {subtitle !== '' && (
-              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
+            {note && !isNoteInline ? note : <DetailText text={getEntrySubtitle(entry)} />}
           </View>
           {code === null ? (
             <Text variant="secondary" color="danger">
               {t('authenticator.list.damaged')}
             </Text>
           ) : (
-            <CodeLine {...props} code={code} />
+            <CodeLine
+              code={code}
+              remainingSec={remainingSec}
+              periodSec={entry.periodSec}
+              isExpiring={isExpiring}
+              note={isNoteInline && note}
+            />
           )}
         </View>
       </Touchable>
@@ -133,15 +114,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   copiedCard: { borderColor: colors.primary },
   copyArea: { flexDirection: 'row', gap: SPACING.gap, padding: SPACING.card, paddingBottom: 10 },
-  body: { flex: 1, gap: 2 },
-  names: { minHeight: 40, justifyContent: 'center', marginRight: TOUCH_TARGET_SIZE },
-  codeLine: { flexDirection: 'row', gap: SPACING.tiny },
-  codes: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.small,
+  body: { flex: 1, marginTop: -2 },
+  names: {
+    minHeight: 44,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    marginRight: TOUCH_TARGET_SIZE,
   },
   menu: { position: 'absolute', top: SPACING.tiny, right: 10 },
 }));

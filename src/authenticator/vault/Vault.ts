@@ -72,7 +72,8 @@ class Vault {
     await clock.sleep(RELEASE_DELAY_MS);
     this.referenceCount -= 1;
     if (this.referenceCount > 0) return;
-    this.lock();
+    // A running check locks the vault itself when it ends.
+    if (this.store.getState().status !== 'unlocking') this.lock();
     await setScreenProtection(false);
   }
 

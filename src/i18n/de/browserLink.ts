@@ -25,8 +25,7 @@ export const browserLink: typeof english = {
     options: 'Optionen für {{name}}',
     planEnded: 'Dein Tarif ist abgelaufen',
     planEndedDetail: 'Deine Browser bleiben gekoppelt und funktionieren mit Lite oder Pro wieder.',
-    limit_one:
-      'Dein Tarif umfasst einen Browser. Um einen anderen zu koppeln, entkopple zuerst einen.',
+    limit_one: 'Dein Tarif umfasst einen Browser. Für einen anderen musst du zuerst entkoppeln.',
     limit_other:
       'Dein Tarif umfasst {{count}} Browser. Um einen anderen zu koppeln, entkopple zuerst einen.',
     offline: 'Du bist offline. Zum Koppeln und Senden brauchst du eine Verbindung.',

@@ -22,7 +22,7 @@ export const browserLink = {
     options: 'Options for {{name}}',
     planEnded: 'Your plan has ended',
     planEndedDetail: 'Your browsers stay paired and work again with Lite or Pro.',
-    limit_one: 'Your plan covers one browser. To pair another, revoke one first.',
+    limit_one: 'Your plan covers one browser. Revoke what’s paired to pair a different one.',
     limit_other: 'Your plan covers {{count}} browsers. To pair another, revoke one first.',
     offline: 'You’re offline. Pairing and sending codes need a connection.',
   },

@@ -1,0 +1,58 @@
+import type { Page } from 'playwright-core';
+
+import type { LinkState } from '../../../extension/src/linkState';
+import {
+  ExtensionBrowser,
+  readPairingCode,
+  requestCode,
+  waitForState,
+} from '../../extension/ExtensionBrowser';
+import { PhoneClient } from '../../extension/PhoneClient';
+import { startSignInSite } from '../../extension/startSignInSite';
+import type { Preview } from '../Preview';
+import { VARIANTS } from '../variants';
+
+async function captureStates(
+  { backend, variantName }: Preview,
+  browser: ExtensionBrowser,
+): Promise<void> {
+  async function captureState(popup: Page, name: LinkState['name']): Promise<Page> {
+    await popup.emulateMedia({ colorScheme: VARIANTS[variantName].colorScheme });
+    await waitForState(popup, name);
+    await popup
+      .locator('body')
+      .screenshot({ path: `screenshots/${variantName}/extension-${name}.png` });
+    return popup;
+  }
+
+  let popup = await captureState(await browser.openPopup(), 'pairing');
+  const phone = await PhoneClient.pairBrowser(backend.services, await readPairingCode(popup));
+  await captureState(popup, 'ready');
+  await requestCode(popup);
+  await captureState(popup, 'waiting');
+  await phone.approveRequest('482913');
+  await captureState(popup, 'filled');
+
+  await phone.sendCode('482913', null);
+  popup = await captureState(await browser.openPopup(), 'code');
+  await phone.expirePlan();
+  await popup.locator('button.text').click();
+  await captureState(popup, 'inactive');
+  await phone.revokeBrowser();
+  await phone.close();
+  await captureState(await browser.openPopup(), 'revoked');
+  await browser.page.context().setOffline(true);
+  await captureState(await browser.openPopup(), 'offline');
+}
+
+export async function runScenario(preview: Preview): Promise<void> {
+  const site = await startSignInSite();
+  const { language } = VARIANTS[preview.variantName];
+  const browser = await ExtensionBrowser.launch(preview.backend.environment, language);
+  try {
+    await browser.page.goto(`${site.origin}/plain`);
+    await captureStates(preview, browser);
+  } finally {
+    await Promise.all([browser.close(), site.stop()]);
+  }
+}
