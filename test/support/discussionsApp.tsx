@@ -1,6 +1,6 @@
 import { listEligibleCommunities } from '@belfry/core/discussions/listEligibleCommunities';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { collection, getDocs, query, where } from 'firebase/firestore';
+import { collection, doc, getDocs, query, where, writeBatch } from 'firebase/firestore';
 
 import { createEnrolmentRecords } from '../../dev/seed/enrolmentRecords';
 import { adminFirestore, createStudent, writeDocument, writeRecord } from './backend';
@@ -23,7 +23,7 @@ export async function createEnrolledStudent(enrolment) {
   return student;
 }
 
-export async function writePost(communityId, properties) {
+async function writePost(communityId, properties) {
   const post = createPostRecord(communityId, properties);
   await writeDocument(`posts/${post.id}`, post);
   return post;
@@ -31,6 +31,20 @@ export async function writePost(communityId, properties) {
 
 export function writeReply(thread, properties) {
   return writePost(thread.communityId, { threadId: thread.id, ...properties });
+}
+
+/** Writes "Answer 1" to "Answer <replyCount>", oldest first. */
+export function writeNumberedReplies({ id: threadId, communityId }, replyCount) {
+  const batch = writeBatch(adminFirestore);
+  for (let number = 1; number <= replyCount; number++) {
+    const reply = createPostRecord(communityId, {
+      threadId,
+      body: `Answer ${number}`,
+      createdAt: new Date(number),
+    });
+    batch.set(doc(adminFirestore, 'posts', reply.id), reply);
+  }
+  return batch.commit();
 }
 
 export async function listReplies(thread) {
@@ -62,7 +76,7 @@ export async function launchInThread({ role, phone: givenPhone, threadProperties
 
 export async function selectMenuItem(menuLabel, itemLabel) {
   await pressButton(menuLabel);
-  await fireEvent.press(await screen.findByRole('menuitem', { name: itemLabel }));
+  await fireEvent.press(await screen.findByText(itemLabel));
 }
 
 export async function sendReply(body) {

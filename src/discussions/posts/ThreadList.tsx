@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/metrics';
 import { EmptyState } from '../../ui/EmptyState';
 import { LiveState } from '../../ui/LiveState';
 import { ScreenList } from '../../ui/ScreenList';
@@ -35,17 +37,22 @@ export function ThreadList(): ReactNode {
       )}
     </>
   );
-  const emptyState = (
-    <EmptyState
-      icon="chatbubbles-outline"
-      title={t('discussions.threads.empty.title')}
-      message={t('discussions.threads.empty.message')}
-      action={{
-        label: t('discussions.threads.empty.action'),
-        onPress: () => navigation.navigate('NewThread', { communityId: community.id }),
-      }}
-    />
-  );
+  if (list.isLoaded && threads.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <OpenReportsBanner />
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('discussions.threads.empty.title')}
+          message={t('discussions.threads.empty.message')}
+          action={{
+            label: t('discussions.threads.empty.action'),
+            onPress: () => navigation.navigate('NewThread', { communityId: community.id }),
+          }}
+        />
+      </ScrollView>
+    );
+  }
   return (
     <ScreenList
       data={threads}
@@ -57,9 +64,11 @@ export function ThreadList(): ReactNode {
           <OpenReportsBanner />
         </PostListHeader>
       }
-      ListEmptyComponent={list.isLoaded ? emptyState : <LiveState status={list.status} />}
+      ListEmptyComponent={<LiveState status={list.status} />}
       ListFooterComponent={<PostListFooter list={list} />}
       onEndReached={list.loadNextPage}
     />
   );
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1, paddingHorizontal: SPACING.screen } });

@@ -48,8 +48,8 @@ export function usePostList(threadId: string | null, initialOrder: PostOrder): P
   );
   const ownPosts = [...useQueuedPosts(list), ...sentPosts];
   const isPageFull = page !== undefined && page.length >= postLimit;
-  const isLoadingNextPage = postLimit > FIRST_PAGE_SIZE && !isCurrent;
-  const hasNextPage = isPageFull || isLoadingNextPage;
+  const isNextPageRequested = postLimit > FIRST_PAGE_SIZE && !isCurrent;
+  const hasNextPage = isPageFull || isNextPageRequested;
 
   return {
     posts: mergePosts(
@@ -58,7 +58,7 @@ export function usePostList(threadId: string | null, initialOrder: PostOrder): P
       nowMs,
     ),
     isLoaded: page !== undefined,
-    isLoadingNextPage,
+    isLoadingNextPage: isNextPageRequested && status.error === null,
     status,
     order,
     setOrder: (newOrder) => setPaging({ order: newOrder, postLimit: FIRST_PAGE_SIZE }),
