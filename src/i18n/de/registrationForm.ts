@@ -81,7 +81,7 @@ export const registrationForm: typeof english = {
     noCredits_other: 'Ein Auftrag kostet {{count}} Credits, und du hast zu wenige.',
     cancelUntil: 'Bis {{time}} kannst du kostenlos stornieren.',
     notCancellable: 'Dieser Auftrag wird sofort vorbereitet und lässt sich nicht stornieren.',
-    invalid: 'Prüfe die rot markierten Angaben.',
+    invalid: 'Prüfe die markierten Angaben oben.',
     saveDraft: 'Als Entwurf speichern',
     draftSaved: 'Entwurf auf diesem Handy gespeichert.',
     deleteDraft: 'Entwurf löschen',

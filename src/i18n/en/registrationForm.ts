@@ -79,7 +79,7 @@ export const registrationForm = {
     noCredits_other: 'A job costs {{count}} credits, and you have too few.',
     cancelUntil: 'Cancel until {{time}} to get it back.',
     notCancellable: 'This job starts preparing at once and cannot be cancelled.',
-    invalid: 'Check the details marked in red.',
+    invalid: 'Check the marked details above.',
     saveDraft: 'Save as draft',
     draftSaved: 'Draft saved on this phone.',
     deleteDraft: 'Delete draft',

@@ -19,6 +19,16 @@ it.each([
   expect(formatTargetSummary(t, formatter, createTarget(properties))).toBe(expected);
 });
 
+it('formatTargetSummary leaves a final exam out of the weekly pattern', () => {
+  const exam = {
+    startsAt: Date.parse('2027-01-26T07:00:00Z'),
+    endsAt: Date.parse('2027-01-26T09:00:00Z'),
+  };
+  const target = createTarget({ meetings: [createMeeting(14), createMeeting(21), exam] });
+
+  expect(formatTargetSummary(t, formatter, target)).toBe('Thu 14:00 – 16:00 · 24 places');
+});
+
 it.each([
   [null, { opensAt: 1001 }],
   ['open', { opensAt: 1000 }],

@@ -44,12 +44,17 @@ export function formatMeetings(formatter: Formatter, meetings: TimeRange[]): str
   if (meetings[0] === undefined) return null;
   if (meetings.length === 1) return formatMeeting(formatter, meetings[0]);
 
-  const patterns = [...groupBy(meetings, formatter.formatTimeRange)].map(([time, occurrences]) => {
-    const weekdays = occurrences.map(({ startsAt }) =>
-      formatter.formatDate(getLocalDate(startsAt, formatter.timeZone), 'weekdayShort'),
-    );
-    return `${[...new Set(weekdays)].join(', ')} ${time}`;
-  });
+  const series = [...groupBy(meetings, formatter.formatTimeRange)];
+  // A single date among repeating ones, such as a final exam, is not part of the weekly pattern.
+  const repeatingSeries = series.filter(([, occurrences]) => occurrences.length > 1);
+  const patterns = (repeatingSeries.length > 0 ? repeatingSeries : series).map(
+    ([time, occurrences]) => {
+      const weekdays = occurrences.map(({ startsAt }) =>
+        formatter.formatDate(getLocalDate(startsAt, formatter.timeZone), 'weekdayShort'),
+      );
+      return `${[...new Set(weekdays)].join(', ')} ${time}`;
+    },
+  );
   const listedPatterns = patterns.slice(0, MAX_LISTED_TIME_COUNT).join('; ');
   return patterns.length > MAX_LISTED_TIME_COUNT ? `${listedPatterns}; …` : listedPatterns;
 }
