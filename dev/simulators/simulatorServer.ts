@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import type { Socket } from 'node:net';
 import { performance } from 'node:perf_hooks';
 import { text as readText } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import { startListening, type ListenOptions, type RunningServer } from '../backend/httpServer';
 import type { SimulatorRequest, SimulatorResponse } from './http';
@@ -38,9 +38,12 @@ function parseCookies(header = ''): Map<string, string> {
   return new Map(pairs.map(([, name = '', value = '']) => [name, value]));
 }
 
-async function simulateTransit(conditions: NetworkConditions, roundTrips: number): Promise<void> {
-  const delayMs = roundTrips * conditions.roundTripMs + (Math.random() - 0.5) * conditions.jitterMs;
-  if (delayMs > 0) await sleep(Math.round(delayMs));
+/** Returns the simulated delay. */
+async function simulateTransit(conditions: NetworkConditions, roundTrips: number): Promise<number> {
+  const jitterMs = (Math.random() - 0.5) * conditions.jitterMs;
+  const delayMs = Math.max(0, Math.round(roundTrips * conditions.roundTripMs + jitterMs));
+  if (delayMs > 0) await sleep(delayMs);
+  return delayMs;
 }
 
 function takeFault(faults: Fault[], request: SimulatorRequest): Fault | undefined {
@@ -61,6 +64,7 @@ export async function startSimulatorServer(
   const faults: Fault[] = [];
   const requests: SimulatorRequest[] = [];
   const openSockets = new WeakSet<Socket>();
+  let lastTurn = Promise.resolve();
   const getPortalTimeMs = (): number =>
     performance.timeOrigin + performance.now() + conditions.clockOffsetMs;
 
@@ -69,9 +73,10 @@ export async function startSimulatorServer(
       const handshakeRoundTrips = openSockets.has(incoming.socket) ? 0 : HANDSHAKE_ROUND_TRIP_COUNT;
       openSockets.add(incoming.socket);
       const body = await readText(incoming);
-      await simulateTransit(conditions, handshakeRoundTrips + 0.5);
+      const receivedAt = getPortalTimeMs();
+      const transitMs = await simulateTransit(conditions, handshakeRoundTrips + 0.5);
       const request: SimulatorRequest = {
-        arrivedAt: getPortalTimeMs(),
+        arrivedAt: receivedAt + transitMs,
         method: incoming.method ?? 'GET',
         url: new URL(incoming.url ?? '/', `http://${incoming.headers.host}`),
         headers: incoming.headers,
@@ -79,6 +84,10 @@ export async function startSimulatorServer(
         body,
       };
       requests.push(request);
+      // One request is handled per turn of the event loop, so that a backlog does not delay the
+      // reading, and with it `arrivedAt`, of later requests.
+      lastTurn = lastTurn.then(() => setImmediate());
+      await lastTurn;
 
       const fault = takeFault(faults, request);
       if (fault?.isProcessed) await handleRequest(request);
