@@ -3,6 +3,7 @@ import type { RegistrationRequest } from '../connectors/RegistrationConnector';
 import type { RegistrationPortal } from '../connectors/registry';
 import type { JobResult, RegistrationJob } from '../model/job';
 import type { JobEvent } from '../model/jobLog';
+import type { DeadlineTransport } from './createDeadlineTransport';
 
 export type RunnableJob = RegistrationRequest & Pick<RegistrationJob, 'id' | 'runAt'>;
 
@@ -15,7 +16,7 @@ export interface JobChecker {
 }
 
 /** What runs the jobs of one connection: a server worker or the phone. */
-export interface JobRunner extends JobChecker {
+export interface JobRunner extends JobChecker, Pick<DeadlineTransport, 'runWithDeadline'> {
   /** How late a timer of `context.clock` can fire. */
   timerResolutionMs: number;
   /** Once true, the run ends, and a job without an outcome gets no result. */

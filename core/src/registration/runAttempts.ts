@@ -9,7 +9,6 @@ import { readEnrolmentResult } from './readEnrolmentResult';
 import { ATTEMPT_WINDOW_MS, MAX_ATTEMPT_COUNT, RETRY_INTERVAL_MS } from './timeline';
 import { waitUntil } from './waitUntil';
 
-/** Longer than a request's timeout, so that a slow portal does not delay the attempt. */
 const PREPARE_ATTEMPT_LEAD_MS = 30 * SECOND_MS;
 /** Portals close a connection after about 5 s without a request. */
 const WARM_UP_LEAD_MS = 3 * SECOND_MS;
@@ -28,7 +27,9 @@ async function warmUp(runner: JobRunner, jobs: RunnableJob[], sendTimeMs: number
     !runner.isAborted() && context.clock.getNowMs() + PROBE_TIMEOUT_MS < sendTimeMs;
 
   await waitUntil(context.clock, sendTimeMs - PREPARE_ATTEMPT_LEAD_MS, runner);
-  if (prepareAttempt && hasTimeLeft()) await toPortalResult(prepareAttempt(context, jobs));
+  if (prepareAttempt && hasTimeLeft()) {
+    await toPortalResult(runner.runWithDeadline(sendTimeMs, () => prepareAttempt(context, jobs)));
+  }
   await waitUntil(context.clock, sendTimeMs - WARM_UP_LEAD_MS, runner);
   if (hasTimeLeft()) await sendProbe(runner);
 }

@@ -33,6 +33,17 @@ describe('timing', () => {
     expect(portal.listRequests('attempt')[0].arrivalMs).toBeGreaterThan(0);
   });
 
+  it.each([
+    ['target', 120_000],
+    ['prepare', 20_000],
+  ])('is on time although every %s request hangs', async (path, leadMs) => {
+    const jobs = [...'abcdefgh'].map((id) => createJob(id));
+
+    const portal = await runScript({ hangingPaths: [path], leadMs }, jobs);
+
+    expect(Math.abs(portal.listRequests('attempt')[0].arrivalMs - 10)).toBeLessThanOrEqual(2);
+  });
+
   it('sends 10 probes and one warm-up request', async () => {
     const portal = await runScript({});
 
@@ -137,6 +148,16 @@ describe('outcomes', () => {
       expect(portal.listPathsAfterOpening()).toEqual(['attempt/a', 'enrolment']);
     },
   );
+
+  it.each([
+    ['registered', [UNREACHABLE, UNREACHABLE, 'registered']],
+    ['result_unknown', [UNREACHABLE]],
+  ])('ends with %s after three reads from an overloaded portal', async (reason, enrolments) => {
+    const portal = await runScript({ outcomes: ['ambiguous'], enrolments });
+
+    expect(portal.results.a.reason).toBe(reason);
+    expect(portal.listRequests('enrolment')).toHaveLength(3);
+  });
 
   it('attempts again when an ambiguous attempt left no enrolment', async () => {
     const portal = await runScript({ outcomes: ['ambiguous', 'registered'] });

@@ -1,12 +1,19 @@
+import { SECOND_MS } from '../time/durations';
 import { checkJobs } from './checkJobs';
 import { getClockOffsetMs } from './clockEstimate';
 import type { JobRunner, RunnableJob } from './JobRunner';
 import { measureClock } from './measureClock';
 import { runAttempts } from './runAttempts';
 
+const MIN_CHECK_TIMEOUT_MS = 3 * SECOND_MS;
+
 /** Returns the jobs that go on. A portal that is unavailable now can be back at `runAt`. */
 async function runFinalCheck(runner: JobRunner, jobs: RunnableJob[]): Promise<RunnableJob[]> {
-  const failures = await checkJobs(runner, jobs);
+  if (jobs[0] === undefined) return [];
+  const nowMs = runner.context.clock.getNowMs();
+  // A slow portal must leave time for the clock measurement and the warm-up.
+  const timeoutMs = Math.max(Math.round((jobs[0].runAt - nowMs) / 2), MIN_CHECK_TIMEOUT_MS);
+  const failures = await runner.runWithDeadline(nowMs + timeoutMs, () => checkJobs(runner, jobs));
   const remainingJobs: RunnableJob[] = [];
   for (const job of jobs) {
     const reason = failures.get(job.id);
@@ -25,7 +32,6 @@ export async function runJobs(
   jobs: RunnableJob[],
   getClockEstimate = measureClock,
 ): Promise<void> {
-  if (jobs.length === 0) return;
   const checkedJobs = await runFinalCheck(runner, jobs);
   if (checkedJobs[0] === undefined) return;
 

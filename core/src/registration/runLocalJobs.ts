@@ -5,6 +5,7 @@ import type { PortalTransport } from '../portal/transport';
 import type { Clock } from '../time/clock';
 import { SECOND_MS } from '../time/durations';
 import { createAbortableTransport } from './createAbortableTransport';
+import { createDeadlineTransport, type DeadlineTransport } from './createDeadlineTransport';
 import type { JobRunner, RunnableJob } from './JobRunner';
 import { runJobs } from './runJobs';
 
@@ -72,7 +73,8 @@ function watchForSuspension({ clock, transport, jobs, signal }: LocalRunOptions)
  */
 export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSession> {
   const { registrationPortal, jobs, session, timeZone, language } = options;
-  const { clock, transport, isAborted } = watchForSuspension(options);
+  const { clock, isAborted, transport: watchedTransport } = watchForSuspension(options);
+  const { transport, runWithDeadline } = createDeadlineTransport(watchedTransport, clock);
   const { portal } = registrationPortal;
   const context = createPortalContext({ portal, timeZone, language, clock, transport, session });
   const startedJobIds = new Set<string>();
@@ -80,6 +82,7 @@ export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSess
   const runner: JobRunner = {
     registrationPortal,
     context,
+    runWithDeadline,
     isAborted,
     timerResolutionMs: FRAME_TIMER_RESOLUTION_MS,
     onEvent: (jobId, event) => {

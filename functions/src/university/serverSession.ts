@@ -6,6 +6,10 @@ import {
 import { decryptText, encryptText } from '@belfry/core/crypto/secretBox';
 import { portalSessionSchema, type PortalSession } from '@belfry/core/portal/session';
 import { createAbortableTransport } from '@belfry/core/registration/createAbortableTransport';
+import {
+  createDeadlineTransport,
+  type DeadlineTransport,
+} from '@belfry/core/registration/createDeadlineTransport';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
@@ -18,7 +22,8 @@ import {
 import { revokeServerAccess } from './revokeServerAccess';
 import type { SessionServices } from './SessionServices';
 
-export interface ServerSession extends RegistrationConnection {
+export interface ServerSession
+  extends RegistrationConnection, Pick<DeadlineTransport, 'runWithDeadline'> {
   secret: ConnectionSecret;
   context: PortalContext;
 }
@@ -62,9 +67,13 @@ export async function openServerSession(
   const lookup = await readRegistrationConnection(firestore, secret.userId, connectionId);
   if (!lookup.ok) return revokeServerAccess(services, secret.userId, { connectionId });
 
-  const transport = createAbortableTransport(services.transport, isAborted);
+  const { transport, runWithDeadline } = createDeadlineTransport(
+    createAbortableTransport(services.transport, isAborted),
+    clock,
+  );
   const session = decryptSession(services, secret);
-  return { ...lookup, secret, context: createServerContext({ clock, transport }, lookup, session) };
+  const context = createServerContext({ clock, transport }, lookup, session);
+  return { ...lookup, secret, context, runWithDeadline };
 }
 
 /** Returns false, and writes nothing, when `session` was revoked or replaced in the meantime. */

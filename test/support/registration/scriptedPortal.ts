@@ -1,5 +1,6 @@
 import { createPortalContext } from '@belfry/core/connectors/portalContext';
 import { PortalError, toPortalResult } from '@belfry/core/portal/PortalError';
+import { createDeadlineTransport } from '@belfry/core/registration/createDeadlineTransport';
 
 export const RUN_AT = Date.parse('2027-03-03T07:00:00Z');
 
@@ -75,15 +76,21 @@ export function createScriptedPortal({
   leadMs = 120_000,
   clockOffsetMs = 0,
   hasDateHeader = true,
+  hangingPaths = [],
   ...script
 } = {}) {
   const clock = createVirtualClock(RUN_AT - leadMs);
   const requests = [];
   const events = [];
   const results = {};
-  const transport = async ({ url }) => {
+  const transport = async ({ url, timeoutMs }) => {
+    const path = new URL(url).pathname.slice(1);
     const portalTimeMs = clock.nowMs + 20 + clockOffsetMs;
-    requests.push({ path: new URL(url).pathname.slice(1), arrivalMs: portalTimeMs - RUN_AT });
+    requests.push({ path, arrivalMs: portalTimeMs - RUN_AT });
+    if (hangingPaths.includes(path)) {
+      clock.nowMs += timeoutMs;
+      throw new PortalError('unreachable', `Exceeded timeoutMs ${timeoutMs}`);
+    }
     clock.nowMs += 40;
     const headers = hasDateHeader ? { date: new Date(portalTimeMs).toUTCString() } : {};
     return { status: 200, headers, setCookies: ['route=node2; Path=/'], body: '' };
@@ -98,14 +105,19 @@ export function createScriptedPortal({
     onEvent: (jobId, event) => events.push({ jobId, ...event }),
     onResult: (jobId, result) => (results[jobId] = result),
   };
-  const context = createPortalContext({ ...options, portal: PORTAL });
+  const deadline = createDeadlineTransport(transport, clock);
+  const context = createPortalContext({
+    ...options,
+    transport: deadline.transport,
+    portal: PORTAL,
+  });
   return {
     clock,
     requests,
     events,
     results,
     localOptions: { ...options, signal: new AbortController().signal },
-    runner: { ...options, context, timerResolutionMs: 0, isAborted: () => false },
+    runner: { ...options, ...deadline, context, timerResolutionMs: 0, isAborted: () => false },
     listRequests: (prefix) => requests.filter(({ path }) => path.startsWith(prefix)),
     listPathsAfterOpening: () =>
       requests.filter(({ arrivalMs }) => arrivalMs >= 0).map(({ path }) => path),
