@@ -1,6 +1,6 @@
 import type { HomeScreenWidget } from '../../src/services/widget';
 
-export interface FakeWidget extends HomeScreenWidget {
+interface FakeWidget extends HomeScreenWidget {
   /** The JSON that a phone would store for its widget. */
   serializedTimeline: string | null;
 }

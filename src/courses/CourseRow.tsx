@@ -41,10 +41,10 @@ export function CourseRow({
       leading={<ShortNameTile course={course} />}
       title={course.title}
       subtitle={joinDetails([
+        course.hidden && t('courses.hiddenLabel'),
         course.code,
         openItemCount > 0 && t('courses.openCount', { itemCount: openItemCount }),
       ])}
-      value={course.hidden ? t('courses.hiddenLabel') : undefined}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
     />
   );

@@ -7,7 +7,7 @@ const NEAR_TERM_MS = 48 * HOUR_MS;
 /** In descending priority. */
 export const REMINDER_SOURCES = ['registration', 'exams', 'deadlines', 'classes'] as const;
 export type ReminderSource = (typeof REMINDER_SOURCES)[number];
-export type RemindersBySource<Reminder> = ReadonlyMap<ReminderSource, Reminder[]>;
+type RemindersBySource<Reminder> = ReadonlyMap<ReminderSource, Reminder[]>;
 
 /**
  * The bot's warnings come first, then everything within 48 h by source, then later exams and

@@ -29,7 +29,7 @@ export function CoursesScreen({ navigation }: ScreenProps<'Courses'>): ReactNode
     <StackHeader title={t('courses.title')}>
       <IconButton
         icon="add"
-        variant="filled"
+
         label={t('courses.add')}
         onPress={addAction.onPress}
       />

@@ -51,7 +51,7 @@ export const coursework: typeof english = {
     signedOut: 'Erst dann kann Belfry in {{portal}} nach Tests und Abgaben sehen.',
     failedTitle: 'Import fehlgeschlagen',
     importedTitle: 'Noch keine Aufgaben',
-    imported: 'Deine Uni führt gerade keine Tests oder Abgaben für dich.',
+    imported: 'In deinen Kursen gibt es gerade keine Tests oder Abgaben.',
   },
   missing: {
     title: 'Diese Aufgabe gibt es nicht mehr',

@@ -49,7 +49,7 @@ export const coursework = {
     signedOut: 'Belfry can’t check {{portal}} for quizzes and assignments until you sign in.',
     failedTitle: 'Couldn’t import coursework',
     importedTitle: 'No coursework yet',
-    imported: 'Your university lists no quizzes or assignments for you right now.',
+    imported: 'Your courses have no quizzes or assignments right now.',
   },
   missing: {
     title: 'This coursework is gone',
