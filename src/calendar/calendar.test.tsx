@@ -2,10 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { updateCurrentUser } from 'firebase/auth';
 import { StyleSheet } from 'react-native';
 
+import { FEED_PATH } from '../../dev/simulators/tiss/feed';
+import { writeDocument } from '../../test/support/backend';
 import { getJanuaryTimes } from '../../test/support/calendarData';
 import { openLink, openTab, pressButton, selectOption } from '../../test/support/interactions';
 import { closeApp, launchApp } from '../../test/support/phone';
 import { createPhoneAt, launchWithTimetable } from '../../test/support/timetable';
+import {
+  connectUniversity,
+  launchOnboarding,
+  startUniversity,
+} from '../../test/support/university';
 
 const LECTURE = getJanuaryTimes(12, '10:15', '11:45');
 const PROBLEM_SET = { title: 'Problem set 9', dueAt: Date.parse('2027-01-14T18:00+01:00') };
@@ -22,6 +29,21 @@ describe('Home', () => {
 
     expect(await screen.findByText('No classes today')).toBeOnTheScreen();
     expect(screen.getByText('Next: Thu 14 Jan, 10:15')).toBeOnTheScreen();
+  });
+
+  it('does not call the day free when the timetable failed to import', async () => {
+    const { simulators, institution } = await startUniversity();
+    await writeDocument(`institutions/${institution.id}`, { portals: [simulators.tiss.portal] });
+    simulators.tiss.faults.push({
+      matchesRequest: ({ url }) => url.pathname === FEED_PATH,
+      response: { status: 503 },
+    });
+    await launchOnboarding();
+
+    await connectUniversity(institution);
+
+    expect(await screen.findByText('Your timetable didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByText('No classes today')).toBeNull();
   });
 
   it('counts the days to the next exam', async () => {

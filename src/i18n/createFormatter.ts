@@ -45,6 +45,11 @@ export interface Formatter {
   differsFromPhoneZone: (epochMs: number) => boolean;
 }
 
+/** A phone's 12-hour clock shows AM and PM in German too, where date-fns has "vorm.". */
+function formatClock(wallTimeMs: number, pattern: string): string {
+  return format(new UTCDate(wallTimeMs), pattern, { locale: enUS });
+}
+
 export function createFormatter(
   t: TFunction,
   settings: Pick<Formatter, 'language' | 'timeZone' | 'deviceLocale'>,
@@ -55,12 +60,10 @@ export function createFormatter(
   const timePattern = deviceLocale.uses24HourClock ? 'HH:mm' : 'h:mm a';
   const secondsPattern = deviceLocale.uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss a';
 
-  const applyPattern = (wallTimeMs: number, pattern: string): string =>
-    format(new UTCDate(wallTimeMs), pattern, { locale: DATE_LOCALES[language] });
   const formatDate = (date: LocalDate, style: DateStyle): string =>
-    applyPattern(Date.parse(date), datePatterns[style]);
+    format(new UTCDate(date), datePatterns[style], { locale: DATE_LOCALES[language] });
   const formatTime = (epochMs: number): string =>
-    applyPattern(toWallTimeMs(epochMs, timeZone), timePattern);
+    formatClock(toWallTimeMs(epochMs, timeZone), timePattern);
 
   function formatRelativeDay(epochMs: number, nowMs: number): string {
     const date = getLocalDate(epochMs, timeZone);
@@ -102,9 +105,9 @@ export function createFormatter(
     formatDuration,
     formatAge,
     formatTimeWithSeconds: (epochMs) =>
-      applyPattern(toWallTimeMs(epochMs, timeZone), secondsPattern),
-    formatWallTime: (wallTimeMs) => applyPattern(wallTimeMs, timePattern),
-    formatHour: (hour) => applyPattern(hour * HOUR_MS, hourPattern),
+      formatClock(toWallTimeMs(epochMs, timeZone), secondsPattern),
+    formatWallTime: (wallTimeMs) => formatClock(wallTimeMs, timePattern),
+    formatHour: (hour) => formatClock(hour * HOUR_MS, hourPattern),
     formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
     differsFromPhoneZone: (epochMs) =>
       getOffsetMs(epochMs, timeZone) !== getOffsetMs(epochMs, deviceLocale.timeZone),

@@ -6,6 +6,7 @@ import { useFormatter } from '../account/formatter';
 import { EmptyTimetable } from '../calendar/EmptyTimetable';
 import { joinDetails } from '../calendar/eventText';
 import { useCalendarData } from '../calendar/useCalendarData';
+import { useTimetableStatus } from '../calendar/useTimetableStatus';
 import { ChangesSection } from '../home/ChangesSection';
 import { DeadlinesSection } from '../home/DeadlinesSection';
 import { ExamCountdown } from '../home/ExamCountdown';
@@ -32,6 +33,10 @@ export function HomeScreen(): ReactNode {
   const nowMs = useNowMs();
   const content = selectHomeContent(useCalendarData(), nowMs);
   const { date } = content.today;
+  const isSetupFirst = useTimetableStatus() !== 'imported' && content.deadlines.length === 0;
+  const emptyState = content.nextEvents.length === 0 && content.allDayEvents.length === 0 && (
+    <EmptyTimetable onAddEvent={() => navigation.navigate('EventForm')} />
+  );
   return (
     <ScrollScreen
       headerColor={colors.gradientStart}
@@ -55,14 +60,13 @@ export function HomeScreen(): ReactNode {
     >
       <ConnectionBanners />
       <SyncNotice />
+      {isSetupFirst && emptyState}
       <BotCard />
       <UpNextSection content={content} nowMs={nowMs} />
       <ChangesSection events={content.changedEvents} nowMs={nowMs} />
       <DeadlinesSection deadlines={content.deadlines} />
       {content.nextExam && <ExamCountdown exam={content.nextExam} today={date} />}
-      {content.nextEvents.length === 0 && content.allDayEvents.length === 0 && (
-        <EmptyTimetable onAddEvent={() => navigation.navigate('EventForm')} />
-      )}
+      {!isSetupFirst && emptyState}
     </ScrollScreen>
   );
 }

@@ -27,6 +27,7 @@ async function captureDetails(preview: Preview, records: SampleRecords): Promise
 
 async function captureNewEvent(preview: Preview): Promise<void> {
   const { t } = preview;
+  await preview.openTab('Calendar');
   await preview.pressButton(t('calendar.addEvent'));
   await preview.pressButton(new RegExp(`^${t('calendar.form.repeat')}`));
   await preview.selectOption(t('calendar.form.repeats.weekly'));
@@ -46,6 +47,7 @@ async function captureSeries(preview: Preview, records: SampleRecords): Promise<
   await preview.capture('event-hide');
   await preview.pressButton(t('calendar.scope.series'));
 
+  await preview.openTab('Calendar');
   await preview.pressButton(t('common.more'));
   await preview.findText(new RegExp(`^${t('calendar.hidden.title')}$`)).click();
   await preview.capture('event-hidden-items');
@@ -55,7 +57,6 @@ async function captureSeries(preview: Preview, records: SampleRecords): Promise<
 
 export async function runScenario(preview: Preview): Promise<void> {
   const records = await signInAtSampleTime(preview);
-  await preview.openTab('Calendar');
   await seedSemester(preview, records);
   await captureDetails(preview, records);
   await captureNewEvent(preview);

@@ -4,7 +4,12 @@ import { connectUniversity } from '../steps/connectUniversity';
 
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
-  preview.backend.simulators.tiss.faults.push({
+  const { tiss, moodle } = preview.backend.simulators;
+  moodle.faults.push({
+    matchesRequest: ({ body }) => body.includes('core_calendar'),
+    response: { status: 503 },
+  });
+  tiss.faults.push({
     matchesRequest: ({ url }) => url.pathname === FEED_PATH,
     response: { status: 503 },
   });

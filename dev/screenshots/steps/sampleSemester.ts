@@ -8,7 +8,7 @@ import { toEpochMs } from '@belfry/core/time/wallTime';
 import type { SampleRecords } from '../../seed/sampleRecords';
 
 const SAMPLE_MONDAY_MS = Date.parse('2027-01-11');
-export const SAMPLE_WEEK_OFFSETS = [-7, -6, -5, -4, 0, 1, 2];
+const SAMPLE_WEEK_OFFSETS = [-7, -6, -5, -4, 0, 1, 2];
 
 /** `dayIndex` 0 is the Monday of the week, and `hour` 10.25 is 10:15 in Vienna. */
 function getSampleTime(dayIndex: number, hour: number, weekOffset = 0): number {

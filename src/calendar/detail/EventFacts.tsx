@@ -1,4 +1,3 @@
-import type { Connection } from '@belfry/core/model/connection';
 import { getSourceId } from '@belfry/core/model/syncedRecord';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +8,21 @@ import { RowGroup } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useNowMs } from '../../ui/useNowMs';
+import { FILE_PORTAL_KIND } from '../../university/connectedPortal';
 import { useConnections } from '../../university/connectionCollection';
+import { usePortalStatuses } from '../../university/portalStatus';
 import type { CalendarEvent } from '../events';
 import { describeSchedule } from './describeSchedule';
 
-function findLastImportAt(connections: Connection[], sourceId: string | null): number | null {
-  for (const { institutionId, portals } of connections) {
-    for (const [portalKind, { lastImportAt }] of Object.entries(portals)) {
-      if (getSourceId(institutionId, portalKind) === sourceId) return lastImportAt;
-    }
-  }
-  return null;
+function useLastImportAt(sourceId: string | null): number | null {
+  const connections = useConnections();
+  const portalStatus = usePortalStatuses(connections).find(
+    ({ connection, portal }) => getSourceId(connection.institutionId, portal.kind) === sourceId,
+  );
+  const fileConnection = connections.find(
+    ({ institutionId }) => getSourceId(institutionId, FILE_PORTAL_KIND) === sourceId,
+  );
+  return (portalStatus ?? fileConnection?.portals[FILE_PORTAL_KIND])?.lastImportAt ?? null;
 }
 
 export function EventFacts({ event }: { event: CalendarEvent }): ReactNode {
@@ -28,7 +31,7 @@ export function EventFacts({ event }: { event: CalendarEvent }): ReactNode {
   const formatter = useFormatter();
   const phoneFormatter = useFormatter(formatter.deviceLocale.timeZone);
   const tint = useTheme().courseColors[event.color].text;
-  const importedAt = findLastImportAt(useConnections(), event.sourceId);
+  const importedAt = useLastImportAt(event.sourceId);
   const origin =
     importedAt === null
       ? t(`calendar.detail.${event.source}`)

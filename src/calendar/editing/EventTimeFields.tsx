@@ -38,6 +38,7 @@ export function EventTimeFields({ control, eventId }: EventTimeFieldsProps): Rea
 
   return (
     <>
+      {error !== undefined && <Banner tone="danger" message={error} />}
       <RowGroup>
         <SwitchRow
           title={t('calendar.event.allDay')}
@@ -91,7 +92,6 @@ export function EventTimeFields({ control, eventId }: EventTimeFieldsProps): Rea
           />
         )}
       </RowGroup>
-      {error !== undefined && <Banner tone="danger" message={error} />}
       <ZoneNotice />
       <OverlapWarning
         eventId={eventId}

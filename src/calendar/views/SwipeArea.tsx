@@ -28,7 +28,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
       Animated.timing(translateX, {
         toValue: 0,
         duration: DURATION_MS.medium,
-        easing: Easing.out(Easing.cubic),
+        easing: Easing.out(Easing.poly(3)),
         useNativeDriver: true,
       }).start();
     }

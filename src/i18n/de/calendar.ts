@@ -20,7 +20,7 @@ export const calendar: typeof english = {
   inDays_other: 'In {{count}} Tagen',
   freeFor: '{{duration}} frei',
   holiday: 'Feiertag',
-  zoneNotice: 'Angezeigt in {{zone}}. Dort ist es jetzt {{time}}.',
+  zoneNotice: '{{zone}}: Dort ist es jetzt {{time}}.',
   empty: {
     unconnected: {
       title: 'Verbinde deine Universität oder trag einen Termin ein',
