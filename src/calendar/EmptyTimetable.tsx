@@ -22,7 +22,7 @@ export function EmptyTimetable({ onAddEvent }: { onAddEvent: () => void }): Reac
     message: t(`calendar.empty.${status}.message`),
   };
   const addEvent = { label: t('calendar.empty.addEvent'), onPress: onAddEvent };
-  if (connectionId === undefined) {
+  if (status === 'unconnected' || connectionId === undefined) {
     const connect = {
       label: t('calendar.connect'),
       onPress: () => navigation.navigate('UniversityConnect'),

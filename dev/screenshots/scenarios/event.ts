@@ -49,7 +49,7 @@ async function captureSeries(preview: Preview, records: SampleRecords): Promise<
 
   await preview.openTab('Calendar');
   await preview.pressButton(t('common.more'));
-  await preview.findText(new RegExp(`^${t('calendar.hidden.title')}$`)).click();
+  await preview.page.getByRole('menuitem', { name: t('calendar.hidden.title') }).click();
   await preview.capture('event-hidden-items');
   await preview.pressButton(t('calendar.hidden.restoreItem', { title: 'Ethics' }));
   await preview.capture('event-nothing-hidden');

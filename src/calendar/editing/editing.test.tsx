@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listUserDocuments } from '../../../test/support/backend';
 import { getJanuaryTimes } from '../../../test/support/calendarData';
@@ -8,6 +8,7 @@ import {
   openTab,
   pickDateTime,
   pressButton,
+  selectMenuItem,
   selectOption,
 } from '../../../test/support/interactions';
 import { launchSignedIn } from '../../../test/support/phone';
@@ -18,11 +19,6 @@ const LECTURES = [12, 14].map((day) => ({
   ...getJanuaryTimes(day, '10:15', '11:45'),
 }));
 const TUTORIAL = { title: 'Tutorial', ...getJanuaryTimes(13, '14:00', '15:00') };
-
-async function selectMenuAction(label) {
-  await pressButton('More');
-  await fireEvent.press(await screen.findByText(label));
-}
 
 describe('a manual weekly event', () => {
   let userId;
@@ -136,7 +132,7 @@ describe('an imported timetable', () => {
     await screen.findByText('11 – 15 · Week 2');
     expect(listWeekEvents()).toHaveLength(visibleCount);
 
-    await selectMenuAction('Hidden items');
+    await selectMenuItem('More', 'Hidden items');
     await pressButton('Restore Linear Algebra');
     await pressButton('Open calendar');
 
@@ -174,14 +170,14 @@ describe('an imported timetable', () => {
   });
 
   it('shares an .ics file whose ids stay the same after an edit', async () => {
-    await selectMenuAction('Export as .ics');
+    await selectMenuItem('More', 'Export as .ics');
     await openLecture();
     await pressButton('Edit');
     await pickDateTime(/Starts/, '08:00');
     await pressButton('Save');
     await pressButton('Back');
 
-    await selectMenuAction('Export as .ics');
+    await selectMenuItem('More', 'Export as .ics');
 
     const [firstIds, secondIds] = phone.files.sharedFiles.map(({ text }) =>
       text.match(/^UID:.*/gm),

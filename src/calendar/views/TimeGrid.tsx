@@ -93,6 +93,7 @@ export function TimeGrid({
               { top: nowOffset, left: gutterWidth + todayIndex * columnWidth, width: columnWidth },
             ]}
           >
+            <View style={styles.nowLine} />
             <View style={styles.nowDot} />
           </View>
         )}
@@ -107,17 +108,13 @@ const useStyles = createStyles(({ colors }) => ({
   gutter: { alignItems: 'center', top: -SPACING.small },
   nowLine: {
     position: 'absolute',
+    left: 0,
     right: 0,
     height: 1,
     opacity: 0.4,
     backgroundColor: colors.danger,
   },
-  nowMarker: {
-    position: 'absolute',
-    height: 1,
-    pointerEvents: 'none',
-    backgroundColor: colors.danger,
-  },
+  nowMarker: { position: 'absolute', pointerEvents: 'none' },
   nowDot: {
     width: NOW_DOT_SIZE,
     height: NOW_DOT_SIZE,

@@ -8,7 +8,7 @@ export const home: typeof english = {
   startsIn: 'in {{duration}}',
   freeDay: 'Heute hast du frei',
   dayOver: 'Fertig für heute',
-  nextEvent: 'Nächster Termin: {{day}}, {{time}}',
+  nextEvent: 'Weiter: {{day}}, {{time}}',
   nothingNext: 'Genieß die freie Zeit.',
   awaitingTimetable: 'Hier siehst du bald deinen nächsten Kurs samt Raum.',
   upNext: 'Demnächst',
