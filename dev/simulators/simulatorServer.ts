@@ -10,7 +10,7 @@ import type { SimulatorRequest, SimulatorResponse } from './http';
 /** TCP and TLS 1.3 each take one round trip before the first request of a connection. */
 const HANDSHAKE_ROUND_TRIP_COUNT = 2;
 
-export interface NetworkConditions {
+interface NetworkConditions {
   roundTripMs: number;
   /** Each round trip varies uniformly by up to this much in either direction. */
   jitterMs: number;
@@ -19,7 +19,7 @@ export interface NetworkConditions {
 }
 
 /** Replaces the response to one request. */
-export interface Fault {
+interface Fault {
   matchesRequest: (request: SimulatorRequest) => boolean;
   /** True when the portal processes the request before it fails. */
   isProcessed?: boolean;

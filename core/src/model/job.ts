@@ -9,7 +9,7 @@ export const jobModeSchema = z.enum(['local', 'server']);
 export type JobMode = z.infer<typeof jobModeSchema>;
 
 /** A draft exists only on the phone, so `draft` is not a state of the stored job. */
-export const jobStateSchema = z.enum([
+const jobStateSchema = z.enum([
   'scheduled',
   'preparing',
   'running',

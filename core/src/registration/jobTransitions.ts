@@ -1,6 +1,5 @@
 import type { JobResult, RegistrationJob } from '../model/job';
 import { canCancelJob, isJobOpen, isRefundedReason, isSuccessReason } from './jobStates';
-import { getPreparationStartMs } from './timeline';
 
 export type JobCommand =
   | { type: 'prepare' | 'start' | 'cancel' }

@@ -5,7 +5,7 @@ import type { PortalTransport } from '../portal/transport';
 import type { Clock } from '../time/clock';
 import { SECOND_MS } from '../time/durations';
 import { createAbortableTransport } from './createAbortableTransport';
-import { createDeadlineTransport, type DeadlineTransport } from './createDeadlineTransport';
+import { createDeadlineTransport } from './createDeadlineTransport';
 import type { JobRunner, RunnableJob } from './JobRunner';
 import { runJobs } from './runJobs';
 
@@ -14,10 +14,7 @@ const FRAME_TIMER_RESOLUTION_MS = 20;
 /** A timer or a timeout that is this late shows that the app was suspended. */
 const SUSPENSION_THRESHOLD_MS = 3 * SECOND_MS;
 
-export interface LocalRunOptions extends Pick<
-  JobRunner,
-  'registrationPortal' | 'onEvent' | 'onResult'
-> {
+interface LocalRunOptions extends Pick<JobRunner, 'registrationPortal' | 'onEvent' | 'onResult'> {
   /** The result of `selectNextJobs` for one connection, each with its PIN. */
   jobs: RunnableJob[];
   session: PortalSession;

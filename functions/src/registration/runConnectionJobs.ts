@@ -28,7 +28,7 @@ import { updateJob } from './updateJob';
 /** Node's timers are accurate to about 1 ms, and spinning would block the batch's other jobs. */
 const TIMER_RESOLUTION_MS = 0;
 
-export interface ConnectionWorker {
+interface ConnectionWorker {
   services: SessionServices;
   connectionId: string;
   timing: BatchTiming;
