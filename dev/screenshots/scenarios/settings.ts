@@ -1,5 +1,5 @@
-import { connectUniversity } from '../steps/connectUniversity';
 import type { Preview } from '../Preview';
+import { connectUniversity } from '../steps/connectUniversity';
 
 async function captureScreen(preview: Preview, rowText: string, name: string): Promise<void> {
   await preview.findText(rowText).click();
@@ -28,6 +28,16 @@ async function captureDeletion(preview: Preview): Promise<void> {
   await preview.pressButton(t('common.back'));
 }
 
+async function capturePlatformDeletion(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await preview.pressButton(t('account.continueWith.apple'));
+  await preview.pressButton(t('common.skip'));
+  await preview.pressButton(t('settings.title'));
+  await preview.findText(t('settings.deletion.title')).click();
+  await preview.pressButton(t('common.continue'));
+  await preview.capture('settings-delete-confirm-platform');
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const { t, page } = preview;
   await preview.signIn({ plan: 'pro', credits: 3 });
@@ -46,4 +56,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   await page.getByRole('switch').first().click();
   await preview.pressButton(t('common.back'));
   await captureScreen(preview, t('settings.signOut.action'), 'sign-out');
+  await preview.pressButton(t('settings.signOut.confirmAnyway'));
+  await preview.setOnline(true);
+  await capturePlatformDeletion(preview);
 }
