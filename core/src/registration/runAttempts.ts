@@ -12,6 +12,8 @@ import { waitUntil } from './waitUntil';
 const PREPARE_ATTEMPT_LEAD_MS = 30 * SECOND_MS;
 /** Portals close a connection after about 5 s without a request. */
 const WARM_UP_LEAD_MS = 3 * SECOND_MS;
+/** Enough for a worker to build the first requests of a whole batch. */
+const BUILD_LEAD_MS = 500;
 
 interface PendingAttempt {
   job: RunnableJob;
@@ -32,6 +34,15 @@ async function warmUp(runner: JobRunner, jobs: RunnableJob[], sendTimeMs: number
   }
   await waitUntil(context.clock, sendTimeMs - WARM_UP_LEAD_MS, runner);
   if (hasTimeLeft()) await sendProbe(runner);
+}
+
+/** Resolves when the attempt may start, which is before `sendTimeMs` if its request is then held. */
+async function waitForStart(runner: JobRunner, sendTimeMs: number): Promise<void> {
+  const { clock } = runner.context;
+  if (!runner.holdRequests) return waitUntil(clock, sendTimeMs, runner);
+  await waitUntil(clock, sendTimeMs - BUILD_LEAD_MS, runner);
+  // Aborting must not release a held request early.
+  runner.holdRequests(waitUntil(clock, sendTimeMs, { ...runner, isAborted: () => false }));
 }
 
 /** Null when the job needs another attempt. */
@@ -55,9 +66,10 @@ async function resolveOutcome(
 async function submitAttempts(
   runner: JobRunner,
   attempts: PendingAttempt[],
+  sendTimeMs: number,
 ): Promise<PendingAttempt[]> {
   const { context, registrationPortal, onEvent, onResult } = runner;
-  const startedAt = context.clock.getNowMs();
+  const startedAt = Math.max(context.clock.getNowMs(), sendTimeMs);
   const jobs = attempts.map(({ job }) => job);
   // The first request is issued before any listener runs.
   const submission = registrationPortal.registration.attemptRegistration(context, jobs);
@@ -82,8 +94,12 @@ async function submitAttempts(
       reason: outcome.reason,
     });
     const result = await resolveOutcome(runner, attempt, outcome);
-    const sendTimeMs = endedAt + RETRY_INTERVAL_MS;
-    if (result === null) retries.push({ job, attemptNumber: attemptNumber + 1, sendTimeMs });
+    const retry = {
+      job,
+      attemptNumber: attemptNumber + 1,
+      sendTimeMs: endedAt + RETRY_INTERVAL_MS,
+    };
+    if (result === null) retries.push(retry);
     else onResult(job.id, result);
   }
   return retries;
@@ -108,9 +124,9 @@ export async function runAttempts(
     const attempts = submitsInBatch ? dueAttempts : dueAttempts.slice(0, 1);
 
     await warmUp(runner, dueJobs, sendTimeMs);
-    await waitUntil(runner.context.clock, sendTimeMs, runner);
+    await waitForStart(runner, sendTimeMs);
     if (runner.isAborted()) return;
-    const retries = await submitAttempts(runner, attempts);
+    const retries = await submitAttempts(runner, attempts, sendTimeMs);
     queue = [...queue.filter((attempt) => !attempts.includes(attempt)), ...retries];
   }
 }

@@ -44,6 +44,17 @@ describe('timing', () => {
     expect(Math.abs(portal.listRequests('attempt')[0].arrivalMs - 10)).toBeLessThanOrEqual(2);
   });
 
+  it('releases a held request at the time when it would otherwise be sent', async () => {
+    const [{ arrivalMs }] = (await runScript({})).listRequests('attempt');
+    const { runner, clock } = createScriptedPortal();
+    let releaseMs;
+    const holdRequests = () => (releaseMs = clock.nowMs - RUN_AT);
+
+    await runJobs({ ...runner, holdRequests }, [createJob('a')]);
+
+    expect(releaseMs).toBe(arrivalMs - 20);
+  });
+
   it('sends 10 probes and one warm-up request', async () => {
     const portal = await runScript({});
 

@@ -27,7 +27,7 @@ interface LocalRunOptions extends Pick<JobRunner, 'registrationPortal' | 'onEven
 }
 
 /**
- * Adds a second cause of abortion to `signal`: a suspension that ends after a job's `runAt`. The
+ * Aborts on `signal`, and also on a suspension that ends after a job's `runAt`. The
  * timers of a resumed app can fire before it learns that it was in the background.
  */
 function watchForSuspension({ clock, transport, jobs, signal }: LocalRunOptions): {

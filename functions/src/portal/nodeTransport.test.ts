@@ -50,6 +50,23 @@ it('sends the next request on the connection of a HEAD request', async () => {
   expect(sockets.size).toBe(1);
 });
 
+it('sends a held request only after its signal', async () => {
+  const methods = [];
+  const sendRequest = await startServer((request, response) => {
+    methods.push(request.method);
+    response.end();
+  });
+  let releaseRequest;
+  const sendSignal = new Promise((resolve) => (releaseRequest = resolve));
+
+  const heldResponse = sendRequest({ method: 'POST', sendSignal });
+  await sendRequest();
+  releaseRequest();
+  await heldResponse;
+
+  expect(methods).toEqual(['GET', 'POST']);
+});
+
 it('decompresses a body', async () => {
   const sendRequest = await startServer((_, response) =>
     response.writeHead(200, GZIP_HEADERS).end(gzipSync('Prüfung')),

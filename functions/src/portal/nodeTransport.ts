@@ -3,9 +3,14 @@ import https from 'node:https';
 import { gunzipSync } from 'node:zlib';
 
 import { PortalError } from '@belfry/core/portal/PortalError';
-import type { PortalTransport, TransportResponse } from '@belfry/core/portal/transport';
+import type { TransportRequest, TransportResponse } from '@belfry/core/portal/transport';
 
 const DEFAULT_HEADERS = { Accept: '*/*', 'Accept-Encoding': 'gzip', 'User-Agent': 'Belfry' };
+
+export interface NodeTransportRequest extends TransportRequest {
+  /** No byte of the request is sent before this resolves. It must not reject. */
+  sendSignal?: Promise<void>;
+}
 
 function createSizeError(maxResponseBytes: number): PortalError {
   return new PortalError('response_too_large', `Body exceeds maxResponseBytes ${maxResponseBytes}`);
@@ -51,11 +56,11 @@ function toTransportResponse(response: IncomingMessage, body: string): Transport
 }
 
 /**
- * Node's HTTP client, whose default agents keep connections alive. It issues a request in a fraction
- * of the CPU time of `fetch`, which adds up when a worker sends 100 requests at one instant.
+ * A `PortalTransport` on Node's HTTP client, whose default agents keep connections alive. Unlike
+ * `fetch`, it can build a request in advance, so a worker can send 100 of them at one instant.
  */
-export const nodeTransport: PortalTransport = async (request) => {
-  const { method, body, timeoutMs } = request;
+export async function nodeTransport(request: NodeTransportRequest): Promise<TransportResponse> {
+  const { method, body, timeoutMs, sendSignal } = request;
   const url = new URL(request.url);
   const headers = { ...DEFAULT_HEADERS, ...request.headers };
   let outgoing: http.ClientRequest | undefined;
@@ -67,7 +72,8 @@ export const nodeTransport: PortalTransport = async (request) => {
   try {
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
       outgoing = (url.protocol === 'https:' ? https : http).request(url, { method, headers });
-      outgoing.on('response', resolve).on('error', reject).end(body);
+      outgoing.on('response', resolve).on('error', reject);
+      void Promise.resolve(sendSignal).then(() => outgoing?.end(body));
     });
     return toTransportResponse(response, await readBody(response, request.maxResponseBytes));
   } catch (error) {
@@ -79,4 +85,4 @@ export const nodeTransport: PortalTransport = async (request) => {
   } finally {
     clearTimeout(timer);
   }
-};
+}

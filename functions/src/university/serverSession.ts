@@ -13,6 +13,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { createHoldingTransport, type HoldingTransport } from '../portal/createHoldingTransport';
 import { getSecretReference, parseSecret, type ConnectionSecret } from './connectionSecret';
 import {
   readRegistrationConnection,
@@ -23,7 +24,10 @@ import { revokeServerAccess } from './revokeServerAccess';
 import type { SessionServices } from './SessionServices';
 
 export interface ServerSession
-  extends RegistrationConnection, Pick<DeadlineTransport, 'runWithDeadline'> {
+  extends
+    RegistrationConnection,
+    Pick<DeadlineTransport, 'runWithDeadline'>,
+    Pick<HoldingTransport, 'holdRequests'> {
   secret: ConnectionSecret;
   context: PortalContext;
 }
@@ -67,13 +71,14 @@ export async function openServerSession(
   const lookup = await readRegistrationConnection(firestore, secret.userId, connectionId);
   if (!lookup.ok) return revokeServerAccess(services, secret.userId, { connectionId });
 
+  const { transport: holdingTransport, holdRequests } = createHoldingTransport(services.transport);
   const { transport, runWithDeadline } = createDeadlineTransport(
-    createAbortableTransport(services.transport, isAborted),
+    createAbortableTransport(holdingTransport, isAborted),
     clock,
   );
   const session = decryptSession(services, secret);
   const context = createServerContext({ clock, transport }, lookup, session);
-  return { ...lookup, secret, context, runWithDeadline };
+  return { ...lookup, secret, context, runWithDeadline, holdRequests };
 }
 
 /** Returns false, and writes nothing, when `session` was revoked or replaced in the meantime. */
