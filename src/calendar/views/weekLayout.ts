@@ -11,7 +11,7 @@ const MIN_BLOCK_HOURS = 0.5;
 const WEEKEND_WEEKDAYS = [0, 6];
 
 /** `start` and `end` are wall-clock hours of one day: 10.25 is 10:15. */
-export interface EventBlockLayout extends Interval, Lane {
+interface EventBlockLayout extends Interval, Lane {
   event: CalendarEvent;
 }
 
@@ -20,7 +20,7 @@ export interface WeekColumn {
   blocks: EventBlockLayout[];
 }
 
-export interface WeekLayout {
+interface WeekLayout {
   columns: WeekColumn[];
   hours: Interval;
   /** The hour to scroll to. The early part of an overnight event can lie above it. */
