@@ -20,3 +20,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The first call of a Cloud Function starts a process.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Loading and rendering can block the event loop past a server's keep-alive timeout. Node would then
+// send the next request on a socket that the server has closed.
+const sendRequest = globalThis.fetch;
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return sendRequest(url, { ...options, headers });
+};
