@@ -4,7 +4,6 @@ import { readDocument, writeDocument } from '../../test/support/backend';
 import {
   createEnrolledStudent,
   launchInThread,
-  selectMenuItem,
   writeReply,
 } from '../../test/support/discussionsApp';
 import {
@@ -17,6 +16,7 @@ import {
   openLink,
   openTab,
   pressButton,
+  selectMenuItem,
   selectOption,
 } from '../../test/support/interactions';
 import { closeApp, launchSignedIn } from '../../test/support/phone';

@@ -6,10 +6,9 @@ import {
   launchInThread,
   listReplies,
   openThread,
-  selectMenuItem,
   setOnline,
 } from '../../test/support/discussionsApp';
-import { enterText, pressButton } from '../../test/support/interactions';
+import { enterText, pressButton, selectMenuItem } from '../../test/support/interactions';
 import { createPhone, restartApp } from '../../test/support/phone';
 
 const UPLOAD_URL = 'http://127.0.0.1/upload';

@@ -7,14 +7,19 @@ import {
   launchInThread,
   listReplies,
   openThread,
-  selectMenuItem,
   sendReply,
   setOnline,
   writeNumberedReplies,
   writeReply,
 } from '../../test/support/discussionsApp';
 import { createAttachmentRecord } from '../../test/support/discussionsRecords';
-import { enterText, openLink, pressButton, selectOption } from '../../test/support/interactions';
+import {
+  enterText,
+  openLink,
+  pressButton,
+  selectMenuItem,
+  selectOption,
+} from '../../test/support/interactions';
 import { closeApp, createPhone, launchSignedIn, restartApp } from '../../test/support/phone';
 
 function listAnswerTexts() {

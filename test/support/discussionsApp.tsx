@@ -1,5 +1,5 @@
 import { listEligibleCommunities } from '@belfry/core/discussions/listEligibleCommunities';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { collection, doc, getDocs, query, where, writeBatch } from 'firebase/firestore';
 
 import { createEnrolmentRecords } from '../../dev/seed/enrolmentRecords';
@@ -72,11 +72,6 @@ export async function launchInThread({ role, phone: givenPhone, threadProperties
   await openThread(phone, thread);
   await screen.findByText(/^No replies yet/);
   return { student, phone, thread };
-}
-
-export async function selectMenuItem(menuLabel, itemLabel) {
-  await pressButton(menuLabel);
-  await fireEvent.press(await screen.findByText(itemLabel));
 }
 
 export async function sendReply(body) {
