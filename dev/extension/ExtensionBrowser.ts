@@ -45,9 +45,12 @@ export class ExtensionBrowser {
     process.env.PW_CHROMIUM_ATTACH_TO_OTHER = '1';
     const context = await chromium.launchPersistentContext('', {
       executablePath: findChromium(),
-      args: [...CHROMIUM_ARGUMENTS, '--enable-unsafe-extension-debugging'],
+      args: [
+        ...CHROMIUM_ARGUMENTS,
+        '--enable-unsafe-extension-debugging',
+        `--accept-lang=${language}`,
+      ],
       ignoreDefaultArgs: ['--disable-extensions'],
-      env: { ...process.env, LANGUAGE: language },
       viewport: null,
     });
     const [page] = context.pages();

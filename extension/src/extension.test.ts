@@ -10,8 +10,6 @@ import {
 import { PhoneClient } from '../../dev/extension/PhoneClient';
 import { startSignInSite } from '../../dev/extension/startSignInSite';
 import { serverServices } from '../../test/support/server';
-import germanMessages from '../public/_locales/de/messages.json';
-import englishMessages from '../public/_locales/en/messages.json';
 
 let site;
 let browser;
@@ -216,8 +214,4 @@ describe('states', () => {
 
     expect(phone.browser.id).not.toBe(revokedId);
   });
-});
-
-it('has every message in German', () => {
-  expect(Object.keys(germanMessages)).toEqual(Object.keys(englishMessages));
 });

@@ -6,12 +6,17 @@ import {
   dumpStorageAndLogs,
   launchAuthenticator,
   scanQrCode,
-  selectMenuItem,
   setAppStatus,
   TEST_SECRET,
   TEST_URI,
 } from '../../test/support/authenticator';
-import { enterText, openLink, pressButton, selectOption } from '../../test/support/interactions';
+import {
+  enterText,
+  openLink,
+  pressButton,
+  selectMenuItem,
+  selectOption,
+} from '../../test/support/interactions';
 import { closeApp, launchApp } from '../../test/support/phone';
 import cases from './fixtures/otp.json';
 

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { usePlanStatus } from '../billing/usePlanStatus';
 import { useDevice } from '../services/scopes';
 import { showToast } from '../ui/toast';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { copyCode } from './copyCode';
-import { useActivePlan } from './useActivePlan';
 import { linkHost, useEntries, type AuthEntry } from './vault/entries';
 import { getVault, type UnlockedVault } from './vault/Vault';
 
@@ -34,7 +34,7 @@ export function useCodeAutofill({ host, onFill }: AutofillTarget): CodeAutofill 
   const device = useDevice();
   const vault = getVault(device);
   const vaultState = useStore(vault.store);
-  const canFill = useActivePlan() !== 'free';
+  const canFill = usePlanStatus().activePlan !== 'free';
   const linkedEntries = useEntries().filter((entry) => entry.linkedHosts.includes(host));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isMounted = useRef(false);

@@ -20,7 +20,11 @@ export async function pairBrowser(
   request: PairRequest,
 ): Promise<PairResponse> {
   // Pinned first, since the server can pair the browser although its response is lost.
-  getPinnedKeyStore(account.device).setState({ [request.id]: request.publicKey });
+  // A QR code that repeats a known id never replaces that browser's key.
+  getPinnedKeyStore(account.device).setState((keys) => ({
+    [request.id]: request.publicKey,
+    ...keys,
+  }));
   const response = await callFunction(account.services, pairBrowserContract, request);
   await refreshBrowsers(account);
   return response;

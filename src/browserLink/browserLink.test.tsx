@@ -9,10 +9,9 @@ import {
   dumpStorageAndLogs,
   launchAuthenticator,
   scanQrCode,
-  selectMenuItem,
 } from '../../test/support/authenticator';
 import { createStudent, listUserDocuments, writeDocument } from '../../test/support/backend';
-import { openLink, openTab, pressButton } from '../../test/support/interactions';
+import { openLink, openTab, pressButton, selectMenuItem } from '../../test/support/interactions';
 import { closeApp, launchSignedIn, restartApp, signIn } from '../../test/support/phone';
 import {
   enterPortalPassword,

@@ -7,7 +7,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 import { useStore } from 'zustand';
 
-import { useActivePlan } from '../authenticator/useActivePlan';
+import { usePlanStatus } from '../billing/usePlanStatus';
 import { useAccount, type AccountScope } from '../services/scopes';
 import { assertOnline } from '../sync/callFunction';
 import { getPinnedKeyStore } from './pinnedKeys';
@@ -39,7 +39,7 @@ export function refreshBrowsers(account: AccountScope): Promise<void> {
 /** The browsers that are not revoked, newest first. */
 export function usePairedBrowsers(): UseQueryResult<BrowserWithStatus[]> {
   const account = useAccount();
-  const plan = useActivePlan();
+  const plan = usePlanStatus().activePlan;
   const pinnedKeys = useStore(getPinnedKeyStore(account.device));
 
   function addStatuses(browsers: PairedBrowser[]): BrowserWithStatus[] {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActivePlan } from '../authenticator/useActivePlan';
+import { usePlanStatus } from '../billing/usePlanStatus';
 import { BrowserLinkHelp } from '../browserLink/BrowserLinkHelp';
 import { BrowserList } from '../browserLink/BrowserList';
 import { usePairedBrowsers } from '../browserLink/pairedBrowsers';
@@ -15,7 +15,7 @@ import { StackHeader } from '../ui/StackHeader';
 
 export function BrowserLinkScreen({ navigation }: ScreenProps<'BrowserLink'>): ReactNode {
   const { t } = useTranslation();
-  const plan = useActivePlan();
+  const plan = usePlanStatus().activePlan;
   const { data: browsers, error, isLoading, refetch } = usePairedBrowsers();
 
   function renderContent(): ReactNode {

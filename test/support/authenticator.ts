@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from './interactions';
 import { createPhone, launchApp } from './phone';
@@ -39,11 +39,6 @@ export async function addTestCode() {
   await scanQrCode(TEST_URI);
   await pressButton('Add code');
   await screen.findByRole('button', { name: 'Options for University' });
-}
-
-export async function selectMenuItem(menuLabel, itemLabel) {
-  await pressButton(menuLabel);
-  await fireEvent.press(await screen.findByText(itemLabel));
 }
 
 export async function setAppStatus(phone, status) {

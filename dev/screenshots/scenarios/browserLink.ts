@@ -8,6 +8,9 @@ async function pairBrowser(preview: Preview, platform: string): Promise<Simulate
   await preview.capture('browserLink-confirm');
   await preview.pressButton(preview.t('browserLink.pair.submit'));
   await preview.waitForText(preview.t('browserLink.list.title'));
+  await preview
+    .findText(preview.t('browserLink.summary.paired', { count: 1, name: platform }))
+    .waitFor({ state: 'hidden' });
   return browser;
 }
 

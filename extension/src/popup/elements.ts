@@ -1,10 +1,4 @@
-import type englishMessages from '../../public/_locales/en/messages.json';
-
-export type MessageName = keyof typeof englishMessages;
-
-export function getMessage(name: MessageName, ...substitutions: string[]): string {
-  return chrome.i18n.getMessage(name, substitutions);
-}
+import { getMessage, type MessageName } from './messages/getMessage';
 
 export function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,

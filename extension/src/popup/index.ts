@@ -1,7 +1,7 @@
 import { originSchema } from '@belfry/core/model/relayMessage';
 
 import type { LinkState, PopupCommand, RequestTarget } from '../linkState';
-import { getMessage } from './elements';
+import { getMessage } from './messages/getMessage';
 import { renderState } from './renderState';
 
 async function findRequestTarget(): Promise<RequestTarget | null> {

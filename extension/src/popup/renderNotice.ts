@@ -1,6 +1,7 @@
 import type { NoticeName, PopupCommand } from '../linkState';
 import { createIconTile, type IconName, type Tone } from './createIconTile';
-import { createButton, createTexts, getMessage, type MessageName } from './elements';
+import { createButton, createTexts } from './elements';
+import { getMessage, type MessageName } from './messages/getMessage';
 
 const NOTICES: Record<NoticeName, { icon: IconName; tone: Tone; button: MessageName }> = {
   filled: { icon: 'check', tone: 'success', button: 'done' },

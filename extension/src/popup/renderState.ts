@@ -8,13 +8,8 @@ import { toCanvas } from 'qrcode';
 
 import type { LinkState, PendingRequest, PopupCommand, RequestTarget } from '../linkState';
 import { createIconTile } from './createIconTile';
-import {
-  createButton,
-  createCountdownBar,
-  createElement,
-  createTexts,
-  getMessage,
-} from './elements';
+import { createButton, createCountdownBar, createElement, createTexts } from './elements';
+import { getMessage } from './messages/getMessage';
 import { renderNotice } from './renderNotice';
 
 interface PopupContext {

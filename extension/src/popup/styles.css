@@ -139,6 +139,7 @@ main {
 }
 
 .code {
+  word-spacing: -0.3em;
   font:
     600 32px/40px 'IBM Plex Mono',
     monospace;

@@ -39,7 +39,7 @@ export const authenticator: typeof english = {
   missingKey: {
     title: 'Deine Codes lassen sich nicht öffnen',
     message:
-      'Ihr Schlüssel fehlt auf diesem Handy. Das kann nach einem Handywechsel passieren. Fang neu an und spiel dann dein Backup ein oder richte sie neu ein.',
+      'Der Schlüssel dafür fehlt auf diesem Handy. Das kann nach einem Handywechsel passieren. Fang neu an und spiel dann dein Backup ein oder richte sie neu ein.',
     affected: 'Betroffene Konten',
     reset: 'Neu anfangen',
     resetTitle: 'Unlesbare Codes löschen?',
@@ -163,7 +163,7 @@ export const authenticator: typeof english = {
     all: 'Wähle einen Code',
   },
   autofill: {
-    fillEntry: 'Code einfügen: {{name}}',
+    fillEntry: 'Einfügen: {{name}}',
     chooseOther: 'Anderen Code wählen',
     fill: {
       title: 'Code einfügen',

@@ -3,7 +3,7 @@ import type { browserLink as english } from '../en/browserLink';
 export const browserLink: typeof english = {
   title: 'Browser Link',
   summary: {
-    none: 'Codes in Chrome am Computer einfügen',
+    none: 'Codes direkt in Chrome einfügen',
     paired_one: '{{name}} ist gekoppelt',
     paired_other: '{{count}} Browser sind gekoppelt',
     inactive: 'Kein Browser ist aktiv',
