@@ -6,10 +6,9 @@ import { z } from 'zod';
 
 import { normalizePassphrase } from '../authenticator/backup/backupFile';
 import { ExportResult } from '../authenticator/backup/ExportResult';
-import { ProgressButton } from '../authenticator/backup/ProgressButton';
+import { PassphraseScreen } from '../authenticator/backup/PassphraseScreen';
 import { exportBackup, type ExportedBackup } from '../authenticator/backup/transferBackup';
 import { useProgress } from '../authenticator/backup/useProgress';
-import { VaultGate } from '../authenticator/vault/VaultGate';
 import { useDevice } from '../services/scopes';
 import { Banner } from '../ui/Banner';
 import { FormTextField } from '../ui/FormTextField';
@@ -57,42 +56,31 @@ export function ExportCodesScreen(): ReactNode {
     );
   }
   return (
-    <>
-      <VaultGate header={header}>
-        {({ key }) => (
-          <ScrollScreen
-            header={header}
-            footer={
-              <ProgressButton
-                label={t('authenticator.export.submit')}
-                runningLabel={t('authenticator.export.running')}
-                isRunning={submit.isRunning}
-                fraction={fraction}
-                onPress={() => submit.run(key)}
-              />
-            }
-          >
-            <Text color="textSecondary">{t('authenticator.export.intro')}</Text>
-            <FormTextField
-              control={control}
-              name="passphrase"
-              label={t('authenticator.fields.passphrase')}
-              hint={lengthHint}
-              isSecret
-              autoComplete="new-password"
-            />
-            <FormTextField
-              control={control}
-              name="confirmation"
-              label={t('authenticator.export.confirmation')}
-              isSecret
-              autoComplete="new-password"
-            />
-            <Banner tone="warning" message={t('authenticator.export.warning')} />
-          </ScrollScreen>
-        )}
-      </VaultGate>
+    <PassphraseScreen
+      operation="export"
+      header={header}
+      isRunning={submit.isRunning}
+      fraction={fraction}
+      onSubmit={submit.run}
+    >
+      <Text color="textSecondary">{t('authenticator.export.intro')}</Text>
+      <FormTextField
+        control={control}
+        name="passphrase"
+        label={t('authenticator.fields.passphrase')}
+        hint={lengthHint}
+        isSecret
+        autoComplete="new-password"
+      />
+      <FormTextField
+        control={control}
+        name="confirmation"
+        label={t('authenticator.export.confirmation')}
+        isSecret
+        autoComplete="new-password"
+      />
+      <Banner tone="warning" message={t('authenticator.export.warning')} />
       {discardGuard.dialog}
-    </>
+    </PassphraseScreen>
   );
 }

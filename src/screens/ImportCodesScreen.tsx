@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Backup } from '../authenticator/backup/backupFile';
-import { ProgressButton } from '../authenticator/backup/ProgressButton';
+import { PassphraseScreen } from '../authenticator/backup/PassphraseScreen';
 import {
   importBackup,
   pickBackup,
   type PickedBackup,
 } from '../authenticator/backup/transferBackup';
 import { useProgress } from '../authenticator/backup/useProgress';
-import { VaultGate } from '../authenticator/vault/VaultGate';
 import type { ScreenProps } from '../navigation/types';
 import { useDevice } from '../services/scopes';
 import { RowGroup } from '../ui/Card';
@@ -66,40 +65,29 @@ export function ImportCodesScreen({ navigation }: ScreenProps<'ImportCodes'>): R
     );
   }
   return (
-    <VaultGate header={header}>
-      {({ key }) => (
-        <ScrollScreen
-          header={header}
-          footer={
-            <ProgressButton
-              label={t('authenticator.import.submit')}
-              runningLabel={t('authenticator.import.running')}
-              isRunning={submit.isRunning}
-              fraction={fraction}
-              onPress={() => submit.run(file.backup, key)}
-            />
-          }
-        >
-          <RowGroup>
-            <ListRow
-              leading={<IconTile icon="document-lock-outline" />}
-              title={file.fileName}
-              subtitle={t('authenticator.import.pickOther')}
-              onPress={pick.run}
-            />
-          </RowGroup>
-          <FormTextField
-            control={control}
-            name="passphrase"
-            label={t('authenticator.fields.passphrase')}
-            hint={t('authenticator.import.passphraseHint')}
-            isSecret
-            autoComplete="current-password"
-            returnKeyType="go"
-            onSubmitEditing={() => submit.run(file.backup, key)}
-          />
-        </ScrollScreen>
-      )}
-    </VaultGate>
+    <PassphraseScreen
+      operation="import"
+      header={header}
+      isRunning={submit.isRunning}
+      fraction={fraction}
+      onSubmit={(vaultKey) => submit.run(file.backup, vaultKey)}
+    >
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="document-lock-outline" />}
+          title={file.fileName}
+          subtitle={t('authenticator.import.pickOther')}
+          onPress={pick.run}
+        />
+      </RowGroup>
+      <FormTextField
+        control={control}
+        name="passphrase"
+        label={t('authenticator.fields.passphrase')}
+        hint={t('authenticator.import.passphraseHint')}
+        isSecret
+        autoComplete="current-password"
+      />
+    </PassphraseScreen>
   );
 }
