@@ -1,15 +1,19 @@
 import { runChildCommand } from '../backend/childProcess';
+import { listMissingIndexes } from '../backend/listMissingIndexes';
 import { runCommand } from '../backend/runCommand';
 import { startEmulators } from '../backend/startEmulators';
-import { createEnvironment, TEST_PORT_BASE } from '../environment';
+import { createEnvironment, PROJECT_ID, TEST_PORT_BASE } from '../environment';
 
 // Usage: npm test [-- <path filter>...]
 runCommand(async (addCleanup) => {
   const pathFilters = process.argv.slice(2);
   const runnerArguments = pathFilters.length > 0 ? ['--passWithNoTests', ...pathFilters] : [];
-  addCleanup(await startEmulators(createEnvironment(TEST_PORT_BASE)));
+  const environment = createEnvironment(TEST_PORT_BASE);
+  addCleanup(await startEmulators(environment));
 
   const vitestExitCode = await runChildCommand('vitest', ['run', ...runnerArguments]);
   const jestExitCode = await runChildCommand('jest', runnerArguments);
-  return vitestExitCode || jestExitCode;
+  const missingIndexes = await listMissingIndexes(environment, PROJECT_ID);
+  for (const index of missingIndexes) console.error(`firestore.indexes.json lacks ${index}`);
+  return vitestExitCode || jestExitCode || (missingIndexes.length > 0 ? 1 : 0);
 });
