@@ -54,6 +54,7 @@ export function createFakePhoneServices(
     transport,
     DateTimePicker: FakeDateTimePicker,
     playHaptic: () => {},
+    setColorScheme: () => {},
     hideSplashScreen: () => {},
     ...createFakeAuthenticatorServices(),
     ...createFakeDiscussionServices(),

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { getSessionStore } from '../account/session';
@@ -15,6 +15,7 @@ export function AppContent(): ReactNode {
   const device = useDevice();
   const { account } = useStore(getSessionStore(device));
   const { appearance } = useStore(getDeviceSettingsStore(device));
+  useEffect(() => device.services.setColorScheme(appearance), [device, appearance]);
 
   const content = (
     <AppearanceProvider appearance={appearance}>

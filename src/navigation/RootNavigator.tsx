@@ -33,6 +33,11 @@ export function RootNavigator(): ReactNode {
   const navigation = useNavigationContainerRef<StackParams>();
   const screens = account === null ? SIGNED_OUT_SCREENS : SIGNED_IN_SCREENS;
   const linking = useMemo(() => createLinking(links, screens), [links, screens]);
+  const formOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    // From iOS 26 the default lets any drag to the right close the screen, also on a zoomed photo.
+    fullScreenGestureEnabled: false,
+  } as const;
 
   function handleReady(): void {
     if (account !== null && needsOnboarding(account)) {
@@ -56,7 +61,7 @@ export function RootNavigator(): ReactNode {
             key={name}
             name={name as keyof StackParams}
             component={component as ComponentType}
-            options={isForm && !isMotionReduced ? { animation: 'slide_from_bottom' } : {}}
+            options={isForm ? formOptions : undefined}
           />
         ))}
       </Stack.Navigator>

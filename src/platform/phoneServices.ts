@@ -6,6 +6,7 @@ import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { getRandomValues } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 import nacl from 'tweetnacl';
 
 import { consoleLogger as logger } from '../services/consoleLogger';
@@ -46,6 +47,7 @@ export function createPhoneServices(): PhoneServices {
     DateTimePicker: SystemDateTimePicker,
     playHaptic: () =>
       runInBackground(logger, 'Playing a haptic', impactAsync(ImpactFeedbackStyle.Light)),
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
     hideSplashScreen: SplashScreen.hide,
     ...createAuthenticatorServices(),
     ...createDiscussionServices(),

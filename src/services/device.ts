@@ -85,5 +85,7 @@ export interface DeviceServices {
   links: Links;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   playHaptic: () => void;
+  /** Applies to native views, such as pickers, share sheets and Android's navigation bar. */
+  setColorScheme: (scheme: 'system' | 'light' | 'dark') => void;
   hideSplashScreen: () => void;
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { createStyles } from '../theme/createStyles';
@@ -7,6 +8,8 @@ import { RADIUS } from '../theme/metrics';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 export interface MenuAction extends Action {
   icon: IconName;
@@ -24,6 +27,19 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  useKeyboardDismissal(isOpen);
+
+  // Paper's handler does not consume Back, which would also close the screen.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   const button = (
     <IconButton
       icon="ellipsis-horizontal"
@@ -33,12 +49,15 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
     />
   );
   // A closed Paper menu still runs an animation on mount, which is costly in a list.
-  if (!isOpen) return button;
+  // It measures its anchor once, so it also waits until the keyboard no longer displaces that.
+  if (!isOpen || isKeyboardOpen) return button;
   return (
     <Menu
       visible
       anchor={button}
       anchorPosition="bottom"
+      // In an edge-to-edge window, the position of the anchor already includes the status bar.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={styles.menu}
       onDismiss={() => setIsOpen(false)}

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { SPACING } from '../theme/metrics';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
+
+/** A longer message scrolls, so that the buttons stay on the screen at large text sizes. */
+const MAX_MESSAGE_HEIGHT_FRACTION = 0.45;
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -21,14 +25,16 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_MESSAGE_HEIGHT_FRACTION;
+  useKeyboardDismissal(props.isVisible);
   return (
     <Portal>
       <Dialog visible={props.isVisible} onDismiss={props.onDismiss}>
         <Dialog.Title>{props.title}</Dialog.Title>
         <Dialog.Content style={styles.content}>
-          <Text color="textSecondary" style={styles.message}>
-            {props.message}
-          </Text>
+          <ScrollView alwaysBounceVertical={false} style={[styles.message, { maxHeight }]}>
+            <Text color="textSecondary">{props.message}</Text>
+          </ScrollView>
           <Button
             label={props.confirmLabel}
             variant={props.isDestructive ? 'danger' : 'primary'}

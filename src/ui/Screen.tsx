@@ -8,7 +8,16 @@ import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { useBottomInset } from './useBottomInset';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 import { useRefreshControl, type Refresh } from './useRefreshControl';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const paddingBottom = useIsKeyboardOpen() ? SPACING.small : bottomInset;
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
 
 interface ScreenProps {
   /** Stays in position below the status bar. */
@@ -25,18 +34,15 @@ export function Screen({ header, headerColor, footer, children }: ScreenProps): 
   const styles = useStyles();
   const { dark, colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const isHeaderDark =
     dark || headerColor === colors.gradientStart || headerColor === colors.mediaBackground;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
       {isFocused && <StatusBar style={isHeaderDark ? 'light' : 'dark'} />}
       <View style={{ paddingTop: top, backgroundColor: headerColor }}>{header}</View>
       <View style={styles.body}>{children}</View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
-      ) : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -53,12 +59,14 @@ export function ScrollScreen({ hero, refresh, children, ...frame }: ScrollScreen
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(refresh, frame.headerColor === colors.gradientStart);
+  const scrollView = useScrollToFocusedInput();
   const paddingTop = hero ? SPACING.gap : SPACING.tiny;
   const paddingBottom = frame.footer ? SPACING.gap : bottomInset;
   return (
     <Screen {...frame}>
       <View style={[styles.overscrollBackdrop, { backgroundColor: frame.headerColor }]} />
       <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
         refreshControl={refreshControl}

@@ -7,6 +7,7 @@ import { createStyles } from '../theme/createStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 interface SheetProps {
   isVisible: boolean;
@@ -20,6 +21,7 @@ export function Sheet({ isVisible, title, onDismiss, children }: SheetProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.screen;
+  useKeyboardDismissal(isVisible);
   return (
     <Modal
       visible={isVisible}
@@ -31,7 +33,7 @@ export function Sheet({ isVisible, title, onDismiss, children }: SheetProps): Re
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable accessible={false} onPress={onDismiss} style={styles.dismissArea} />
-        <View style={styles.sheet}>
+        <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
           <View style={styles.header}>
             <Text role="heading" variant="section" style={styles.title}>
               {title}

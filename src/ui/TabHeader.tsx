@@ -22,6 +22,7 @@ export function TabHeader({ title, subtitle, isOnGradient, children }: TabHeader
           color={isOnGradient ? 'onGradient' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.title}
         >
           {title}
         </Text>
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.gap,
   },
   texts: { flex: 1, paddingLeft: 2 },
+  // A fixed line height never fits a frame that was rounded down, so iOS shrinks the text to 4 pt.
+  title: { lineHeight: undefined },
 });

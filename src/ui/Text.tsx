@@ -9,6 +9,7 @@ import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
+  'aria-live'?: 'polite';
   align?: 'center' | 'right';
   children: ReactNode;
 }
@@ -24,6 +25,8 @@ export function Text({
   return (
     <PaperText
       maxFontSizeMultiplier={2}
+      // React Native maps `aria-live` only on a `View`.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

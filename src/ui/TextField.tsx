@@ -55,6 +55,7 @@ export function TextField({
       <TextInput
         mode="outlined"
         accessibilityLabel={label}
+        accessibilityHint={note}
         error={error !== undefined}
         outlineStyle={styles.outline}
         style={[styles.input, style]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -46,12 +46,25 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastContent message={text1} action={props.action} />,
 };
 
+/** The library's `avoidKeyboard` works only on iOS. */
 export function ToastHost(): ReactNode {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   return (
-    <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, hostStyles.overlay]}>
+      <View style={hostStyles.overlay}>
+        <Toast
+          config={TOAST_CONFIG}
+          type="notice"
+          position="bottom"
+          bottomOffset={bottomOffset}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
+
+const hostStyles = StyleSheet.create({ overlay: { flex: 1, pointerEvents: 'box-none' } });
 
 const useStyles = createStyles(({ colors }) => ({
   toast: {

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -21,7 +20,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
     setBlockedAction(data.action);
   });
 

@@ -50,21 +50,32 @@ describe('WATCH_FIELDS_SCRIPT', () => {
 });
 
 describe('createFillCodeScript', () => {
+  /** Returns the values of all inputs after the script's timers have run. */
+  async function fillCode(html, origin = BLANK_ORIGIN) {
+    const page = await openPage(html);
+    await page.evaluate(createFillCodeScript('123456', origin));
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    return page.locator('input').evaluateAll((inputs) => inputs.map((input) => input.value));
+  }
+
   it('fills the code field', async () => {
-    const page = await openPage(
-      '<input name="user"><input id="code" autocomplete="one-time-code">',
-    );
+    const values = await fillCode('<input name="user"><input autocomplete="one-time-code">');
 
-    await page.evaluate(createFillCodeScript('123456', BLANK_ORIGIN));
-
-    expect(await page.inputValue('#code')).toBe('123456');
+    expect(values).toEqual(['', '123456']);
   });
 
+  it.each(['<input maxlength="1">', '<input type="number" name="otp[]">'])(
+    'fills one digit into each of six %s',
+    async (digitField) => {
+      const values = await fillCode(`<input name="user">${digitField.repeat(6)}`);
+
+      expect(values).toEqual(['', '1', '2', '3', '4', '5', '6']);
+    },
+  );
+
   it('fills nothing on a page of another origin', async () => {
-    const page = await openPage('<input id="code" autocomplete="one-time-code">');
+    const values = await fillCode('<input name="otp">', 'https://login.example.edu');
 
-    await page.evaluate(createFillCodeScript('123456', 'https://login.example.edu'));
-
-    expect(await page.inputValue('#code')).toBe('');
+    expect(values).toEqual(['']);
   });
 });

@@ -1,4 +1,9 @@
-/** Many identity providers omit `autocomplete`, so the usual names of a code field count too. */
+const MIN_DIGIT_COUNT = 6;
+
+/**
+ * Many identity providers omit `autocomplete`, so the usual names of a code field count too.
+ * `listCodeFields` returns one field for the whole code, or one field for each digit.
+ */
 const FIELD_FINDERS = `
   function listVisibleInputs() {
     return Array.from(document.querySelectorAll('input')).filter(function (input) {
@@ -6,12 +11,17 @@ const FIELD_FINDERS = `
         && input.getAttribute('aria-hidden') !== 'true';
     });
   }
-  function findCodeField() {
+  function listCodeFields() {
     var pattern = /(^|[^a-z])(t?otp|otc)|passcode|(token|mfa|2fa|verification|onetime)[-_]?(code|number)/i;
-    return listVisibleInputs().find(function (input) {
-      if (!/^(text|tel|number|password)$/.test(input.type)) return false;
+    var inputs = listVisibleInputs().filter(function (input) {
+      return /^(text|tel|number|password)$/.test(input.type);
+    });
+    var singleCharacterFields = inputs.filter(function (input) { return input.maxLength === 1; });
+    if (singleCharacterFields.length >= ${MIN_DIGIT_COUNT}) return singleCharacterFields;
+    var namedFields = inputs.filter(function (input) {
       return input.autocomplete === 'one-time-code' || pattern.test(input.name + ' ' + input.id);
     });
+    return namedFields.length >= ${MIN_DIGIT_COUNT} ? namedFields : namedFields.slice(0, 1);
   }`;
 
 /** Posts which kinds of field the page shows, whenever that changes. It reads no value. */
@@ -23,7 +33,7 @@ export const WATCH_FIELDS_SCRIPT = `(function () {
   function reportFields() {
     var message = JSON.stringify({
       hasPasswordField: listVisibleInputs().some(function (input) { return input.type === 'password'; }),
-      hasCodeField: findCodeField() !== undefined,
+      hasCodeField: listCodeFields().length > 0,
     });
     if (message !== lastMessage) window.ReactNativeWebView.postMessage(message);
     lastMessage = message;
@@ -36,13 +46,18 @@ export const WATCH_FIELDS_SCRIPT = `(function () {
 /** The page checks `origin` itself, because it can navigate after the student's tap. */
 export function createFillCodeScript(code: string, origin: string): string {
   // Frameworks such as React ignore a value that is not set through the prototype's setter.
+  // Each field is filled in a separate task, so that the page has stored the previous digit.
   return `(function () {
     if (location.origin !== ${JSON.stringify(origin)}) return;
     ${FIELD_FINDERS}
-    var field = findCodeField();
-    if (field === undefined) return;
-    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set.call(field, ${JSON.stringify(code)});
-    field.dispatchEvent(new Event('input', { bubbles: true }));
-    field.dispatchEvent(new Event('change', { bubbles: true }));
+    var code = ${JSON.stringify(code)};
+    var setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
+    listCodeFields().forEach(function (field, index, fields) {
+      setTimeout(function () {
+        setValue.call(field, fields.length === 1 ? code : code.charAt(index));
+        field.dispatchEvent(new Event('input', { bubbles: true }));
+        field.dispatchEvent(new Event('change', { bubbles: true }));
+      });
+    });
   })(); true;`;
 }
