@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { createStyles } from '../theme/createStyles';
-import { SPACING } from '../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
 import { AppearanceProvider } from './AppearanceProvider';
+import { NoticePage } from './NoticePage';
 
 function CrashMessage({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View style={styles.page}>
+    <NoticePage>
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
@@ -20,7 +17,7 @@ function CrashMessage({ onRetry }: { onRetry: () => void }): ReactNode {
         message={t('common.errors.crash')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
-    </View>
+    </NoticePage>
   );
 }
 
@@ -31,7 +28,3 @@ export function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactNode {
     </AppearanceProvider>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  page: { flex: 1, padding: SPACING.screen, backgroundColor: colors.background },
-}));

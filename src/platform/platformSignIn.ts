@@ -1,5 +1,6 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { AppleAuthenticationScope, formatFullName, signInAsync } from 'expo-apple-authentication';
+import { applicationId } from 'expo-application';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { GoogleAuthProvider, OAuthProvider } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -15,7 +16,7 @@ const appleSignIn: PlatformSignIn = {
   requestCredential: async () => {
     const rawNonce = randomUUID();
     try {
-      const { identityToken, fullName } = await signInAsync({
+      const { identityToken, authorizationCode, fullName } = await signInAsync({
         requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
         nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
       });
@@ -23,6 +24,10 @@ const appleSignIn: PlatformSignIn = {
       return {
         credential: new OAuthProvider('apple.com').credential({ idToken: identityToken, rawNonce }),
         displayName: fullName && formatFullName(fullName),
+        appleAuthorization:
+          authorizationCode && applicationId
+            ? { code: authorizationCode, bundleId: applicationId }
+            : undefined,
       };
     } catch (error) {
       if (isAppleCancellation(error)) return null;

@@ -20,12 +20,19 @@ export interface FirebaseServices {
   functions: Functions;
 }
 
+export interface AppleAuthorization {
+  code: string;
+  bundleId: string;
+}
+
 export interface PlatformSignIn {
   provider: 'apple' | 'google';
   /** Null when the student cancels. */
   requestCredential: () => Promise<{
     credential: AuthCredential;
     displayName: string | null;
+    /** Needed to revoke Sign in with Apple. */
+    appleAuthorization?: AppleAuthorization;
   } | null>;
 }
 
