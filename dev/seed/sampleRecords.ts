@@ -1,7 +1,9 @@
-import type { CourseRecord } from '@belfry/core/model/course';
+import type { CourseFields, CourseRecord } from '@belfry/core/model/course';
 import type { CourseworkFields, CourseworkRecord } from '@belfry/core/model/coursework';
 import type { EventFields, EventRecord } from '@belfry/core/model/event';
 import { getSourceId } from '@belfry/core/model/syncedRecord';
+
+import { createCourseRecord, createCourseworkRecord, createEventRecord } from './records';
 
 /** Builds imported records for screenshots and benchmarks. A record's id is `${userId}_${key}`. */
 export class SampleRecords {
@@ -13,72 +15,30 @@ export class SampleRecords {
 
   createCourse(
     key: string,
-    properties: Pick<CourseRecord, 'fields' | 'color'> & Partial<CourseRecord>,
+    fields: Partial<CourseFields>,
+    properties: Partial<CourseRecord> = {},
   ): CourseRecord {
+    const id = this.getId(key);
+    return createCourseRecord(this.userId, fields, { id, source: 'feed', ...properties });
+  }
+
+  createEvent(key: string, fields: Partial<EventFields>): EventRecord {
+    return createEventRecord(this.userId, { room: null, ...fields }, this.getImportProperties(key));
+  }
+
+  createCoursework(key: string, fields: Partial<CourseworkFields>): CourseworkRecord {
+    return createCourseworkRecord(
+      this.userId,
+      { sourceUrl: `https://moodle.example/mod/assign/${key}`, ...fields },
+      { ...this.getImportProperties(key), sourceDone: false },
+    );
+  }
+
+  private getImportProperties(
+    key: string,
+  ): Pick<EventRecord, 'id' | 'source' | 'sourceId' | 'externalId'> {
     return {
       id: this.getId(key),
-      userId: this.userId,
-      deleted: false,
-      source: 'feed',
-      institutionId: null,
-      overrides: {},
-      shortName: null,
-      absenceAllowance: null,
-      classReminders: null,
-      hidden: false,
-      ...properties,
-    };
-  }
-
-  createEvent(
-    key: string,
-    fields: Pick<EventFields, 'title' | 'startsAt' | 'endsAt'> & Partial<EventFields>,
-  ): EventRecord {
-    return {
-      ...this.createImportedRecord(key),
-      seriesId: null,
-      fields: {
-        courseId: null,
-        kind: 'class',
-        format: null,
-        subtitle: null,
-        room: null,
-        allDay: false,
-        cancelled: false,
-        ...fields,
-      },
-      overrides: {},
-      change: null,
-      hidden: false,
-    };
-  }
-
-  createCoursework(
-    key: string,
-    fields: Pick<CourseworkFields, 'title' | 'courseId' | 'dueAt'>,
-  ): CourseworkRecord {
-    return {
-      ...this.createImportedRecord(key),
-      fields: {
-        kind: 'assignment',
-        sourceUrl: `https://moodle.example/mod/assign/${key}`,
-        ...fields,
-      },
-      overrides: {},
-      change: null,
-      done: false,
-      sourceDone: false,
-      note: '',
-    };
-  }
-
-  private createImportedRecord(
-    key: string,
-  ): Pick<EventRecord, 'id' | 'userId' | 'deleted' | 'source' | 'sourceId' | 'externalId'> {
-    return {
-      id: this.getId(key),
-      userId: this.userId,
-      deleted: false,
       source: 'imported',
       sourceId: getSourceId('demo-vienna', 'tiss'),
       externalId: key,

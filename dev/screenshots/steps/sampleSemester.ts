@@ -56,11 +56,7 @@ const DEADLINES = [
 
 export function listSampleCourses(records: SampleRecords): CourseRecord[] {
   return Object.entries(COURSES).map(([key, { title, code, color }]) =>
-    records.createCourse(key, {
-      fields: { title, code, termId: null },
-      color,
-      absenceAllowance: 3,
-    }),
+    records.createCourse(key, { title, code }, { color, absenceAllowance: 3 }),
   );
 }
 

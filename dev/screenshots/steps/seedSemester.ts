@@ -1,9 +1,8 @@
-import type { AttendanceRecord } from '@belfry/core/model/attendance';
-import { getConnectionId, type Connection } from '@belfry/core/model/connection';
 import type { SyncedRecord } from '@belfry/core/model/syncedRecord';
 import { MINUTE_MS } from '@belfry/core/time/durations';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { createAttendanceRecord, createConnectionRecord } from '../../seed/records';
 import { SampleRecords } from '../../seed/sampleRecords';
 import type { Preview } from '../Preview';
 import {
@@ -29,7 +28,7 @@ export async function signInAtSampleTime(preview: Preview): Promise<SampleRecord
   return new SampleRecords(userId);
 }
 
-async function writeRecords(
+export async function writeRecords(
   preview: Preview,
   path: string,
   records: SyncedRecord[],
@@ -53,20 +52,10 @@ export async function seedConnection(
   userId: string,
   lastImportAt: number | null,
 ): Promise<void> {
-  const institution = preview.backend.institutions.vienna;
-  const connection: Connection = {
-    id: getConnectionId(userId, institution.id),
-    userId,
-    deleted: false,
-    institutionId: institution.id,
-    institution,
-    isListed: true,
-    portalLanguage: 'en',
-    portals: {},
-    automationNoticeAccepted: false,
+  const connection = createConnectionRecord(userId, preview.backend.institutions.vienna, {
     serverAuthorized: true,
     serverSession: { status: 'active', sessionExpiresAt: null, lastImportAt },
-  };
+  });
   await writeRecords(preview, 'connections', [connection]);
 }
 
@@ -75,9 +64,9 @@ export async function seedSemester(preview: Preview, records: SampleRecords): Pr
   const events = listSampleEvents(records);
   const attendance = events
     .filter(({ fields }) => fields.startsAt < SAMPLE_NOW_MS && fields.title === 'Linear Algebra')
-    .map(({ id }, index): AttendanceRecord => {
+    .map(({ id }, index) => {
       const state = (['present', 'absent', 'present', 'present', 'excused'] as const)[index];
-      return { id, userId, deleted: false, state: state ?? 'present', note: '' };
+      return createAttendanceRecord(userId, { id, state: state ?? 'present' });
     });
   await seedConnection(preview, userId, SAMPLE_NOW_MS - 5 * MINUTE_MS);
   await writeRecords(preview, `users/${userId}/courses`, listSampleCourses(records));
