@@ -5,6 +5,8 @@ import type { KeyValueStore, Logger } from '../services/device';
 
 const FORMAT_VERSION = 1;
 const QUARANTINE_PREFIX = 'quarantine/';
+/** Stored under a key before it is removed, which makes the removal part of its tick's `multiSet`. */
+const TOMBSTONE_TEXT = 'removed';
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
@@ -44,7 +46,11 @@ export class ScopedStorage {
     const { keyValueStore } = services;
     const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
     const entries = await keyValueStore.multiGet(keys);
-    const texts = new Map(entries.map(([key, text]) => [key.slice(prefix.length), text]));
+    const texts = new Map(
+      entries
+        .filter(([, text]) => text !== TOMBSTONE_TEXT)
+        .map(([key, text]) => [key.slice(prefix.length), text]),
+    );
     return new ScopedStorage(services, prefix, texts);
   }
 
@@ -128,10 +134,9 @@ export class ScopedStorage {
       for (const [key, getText] of writes) {
         const text = getText();
         if (text === null) removedKeys.push(this.prefix + key);
-        else entries.push([this.prefix + key, text]);
+        entries.push([this.prefix + key, text ?? TOMBSTONE_TEXT]);
       }
-      // AsyncStorage rejects an empty `multiSet`.
-      if (entries.length > 0) await this.services.keyValueStore.multiSet(entries);
+      await this.services.keyValueStore.multiSet(entries);
       if (removedKeys.length > 0) await this.services.keyValueStore.multiRemove(removedKeys);
       this.problems.setState({ hasFailedWrite: false });
     } catch (error) {

@@ -4,10 +4,13 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../services/device';
 import type { ScopedStorage } from './ScopedStorage';
 
+/** Android cannot read a value of more than 2 MB, and then fails the whole `multiGet`. */
+const MAX_PARTITION_SIZE = 200;
+
 export interface RecordStoreOptions<Value> {
   name: string;
   schema: z.ZodType<Value>;
-  /** Records with the same result share a stored value. Android reads at most 2 MB per value. */
+  /** Only records with the same result share a stored value. */
   getPartition?: (record: Value) => string;
 }
 
@@ -61,11 +64,23 @@ export function createRecordStore<Value extends { id: string }>(
     writePartition(key);
   }
 
+  /** A full partition continues in `key#1`, `key#2` and so on. */
+  function selectPartitionKey(record: Value): string {
+    const baseKey = `${name}/${getPartition(record)}`;
+    const currentKey = partitionKeyById.get(record.id);
+    if (currentKey === baseKey || currentKey?.startsWith(`${baseKey}#`)) return currentKey;
+    let key = baseKey;
+    for (let index = 1; (partitions.get(key)?.size ?? 0) >= MAX_PARTITION_SIZE; index++) {
+      key = `${baseKey}#${index}`;
+    }
+    return key;
+  }
+
   function putRecords(changedRecords: Value[]): void {
     if (changedRecords.length === 0) return;
     const records = new Map(store.getState().records);
     for (const record of changedRecords) {
-      const key = `${name}/${getPartition(record)}`;
+      const key = selectPartitionKey(record);
       if (partitionKeyById.get(record.id) !== key) removeFromPartition(record.id);
       addToPartition(key, record);
       writePartition(key);
