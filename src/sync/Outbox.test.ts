@@ -25,8 +25,8 @@ async function startOutbox({ isOnline = true, expiresAfterMs = undefined } = {})
   const outbox = new Outbox(services, await ScopedStorage.open(services, 'test/'));
   const send = vi.fn(async () => {});
   outbox.registerHandler({ kind: 'test', payloadSchema: z.string(), expiresAfterMs, send });
-  outbox.start();
   return {
+    stopOutbox: outbox.start(),
     outbox,
     network,
     send,
@@ -94,6 +94,28 @@ it('sends an entry without expiresAfterMs when the network returns days later', 
   await vi.advanceTimersByTimeAsync(2 * DAY_MS);
 
   network.setState({ isOnline: true });
+  await vi.advanceTimersByTimeAsync(10);
+
+  expect(listSentPayloads()).toEqual(['first']);
+});
+
+it('does not list an acknowledged entry that is not removed yet', async () => {
+  const { outbox, enqueue, stopOutbox } = await startOutbox();
+  enqueue('a', 'first');
+
+  vi.advanceTimersToNextTimer();
+  stopOutbox();
+  await vi.advanceTimersByTimeAsync(10);
+
+  expect(outbox.listEntries()).toEqual([]);
+});
+
+it('sends an entry after a stop and a second start', async () => {
+  const { outbox, enqueue, stopOutbox, listSentPayloads } = await startOutbox();
+  enqueue('a', 'first');
+  stopOutbox();
+
+  outbox.start();
   await vi.advanceTimersByTimeAsync(10);
 
   expect(listSentPayloads()).toEqual(['first']);

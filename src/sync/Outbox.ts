@@ -26,7 +26,8 @@ export class Outbox {
   readonly store: RecordStore<OutboxEntry>;
   private readonly handlers = new Map<string, RegisteredHandler>();
   private readonly inFlightIds = new Set<string>();
-  private acknowledgedIds: string[] = [];
+  /** Still in `store`: removing a batch's entries together keeps a large import linear. */
+  private readonly acknowledgedIds = new Set<string>();
   private nextSequence: number;
   private failureCount = 0;
   private isRunning = false;
@@ -51,6 +52,7 @@ export class Outbox {
     return () => {
       this.isRunning = false;
       clearTimeout(this.timer?.handle);
+      this.timer = null;
       unsubscribe();
     };
   }
@@ -65,11 +67,12 @@ export class Outbox {
     return () => this.handlers.delete(handler.kind);
   }
 
-  /** In the order queued. */
-  listEntries(): OutboxEntry[] {
-    return [...this.store.getState().records.values()].sort(
-      (first, second) => first.sequence - second.sequence,
-    );
+  /** The unacknowledged entries of `documentKeys`, or of all documents, in the order queued. */
+  listEntries(documentKeys?: ReadonlySet<string>): OutboxEntry[] {
+    return [...this.store.getState().records.values()]
+      .filter(({ documentKey }) => documentKeys?.has(documentKey) ?? true)
+      .filter(({ id }) => !this.acknowledgedIds.has(id))
+      .sort((first, second) => first.sequence - second.sequence);
   }
 
   enqueue(changes: Pick<OutboxEntry, 'kind' | 'documentKey' | 'payload'>[]): void {
@@ -103,9 +106,8 @@ export class Outbox {
 
   private sendEntries(): void {
     this.timer = null;
-    // Removing a batch's entries together keeps a large import linear.
-    this.store.removeRecords(this.acknowledgedIds);
-    for (const id of this.acknowledgedIds.splice(0)) this.inFlightIds.delete(id);
+    this.store.removeRecords([...this.acknowledgedIds]);
+    this.acknowledgedIds.clear();
 
     const nowMs = this.services.clock.getNowMs();
     const { isOnline } = this.services.network.getState();
@@ -128,15 +130,15 @@ export class Outbox {
     try {
       await handler.send(entry.payload);
       this.failureCount = 0;
-      this.acknowledgedIds.push(entry.id);
+      this.acknowledgedIds.add(entry.id);
       this.scheduleSending(0);
     } catch (error) {
-      this.inFlightIds.delete(entry.id);
       this.services.logger.logError(`Sending an outbox entry of kind ${entry.kind} failed`, error);
       if (isRefusal(error) && this.store.getState().records.has(entry.id)) {
         this.store.putRecords([{ ...entry, state: 'refused' }]);
       }
       this.scheduleSending(getBackoffMs(++this.failureCount));
     }
+    this.inFlightIds.delete(entry.id);
   }
 }

@@ -1,8 +1,9 @@
+import { SECOND_MS } from '@belfry/core/time/durations';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createHeadlessPhone, openAccountScope } from '../../test/support/headlessPhone';
 import { createEventRecord } from '../../test/support/records';
-import { createStudent, readDocument } from '../../test/support/server';
+import { createStudent, readDocument, serverServices } from '../../test/support/server';
 import { getEventCollection } from '../calendar/eventCollection';
 import { combineUnsubscribes } from '../services/combineUnsubscribes';
 
@@ -79,6 +80,42 @@ describe('one phone', () => {
 
     await waitUntil(() => expect(restartedApp.events.find(event.id)).toEqual(event));
   });
+
+  it('sends an edited record whose creation was lost with a corrupt outbox partition', async () => {
+    const { app, event } = await startOnePhone();
+    await app.phone.setOnline(false);
+    app.events.create(event);
+    await app.close();
+    await app.phone.keyValueStore.multiSet([[`account/${event.userId}/outbox/0`, '{"ver']]);
+    await app.phone.setOnline(true);
+    const restartedApp = await startApp(app.phone);
+
+    restartedApp.events.update(event.id, { 'fields.room': 'HS 1' });
+    await waitForEmptyOutbox(restartedApp);
+
+    expect((await readDocument(`events/${event.id}`)).fields.room).toBe('HS 1');
+  });
+});
+
+describe('the pull cursor', () => {
+  function writeEvent(event, ageMs) {
+    const updatedAt = new Date(Date.now() - ageMs);
+    const document = { ...event, createdAt: updatedAt, updatedAt };
+    return serverServices.firestore.doc(`events/${event.id}`).set(document);
+  }
+
+  it('does not skip a write that commits after one with a later updatedAt', async () => {
+    const { student, app, event } = await startOnePhone();
+    await writeEvent(event, 0);
+    await waitUntil(() => expect(app.events.find(event.id)).toBeDefined());
+    await app.close();
+    const delayedEvent = createEventRecord(student.userId);
+    await writeEvent(delayedEvent, 30 * SECOND_MS);
+
+    const restartedApp = await startApp(app.phone);
+
+    await waitUntil(() => expect(restartedApp.events.find(delayedEvent.id)).toBeDefined());
+  });
 });
 
 describe('two phones', () => {
@@ -116,6 +153,16 @@ describe('two phones', () => {
         expected,
       ]),
     );
+  });
+
+  it('stay in sync after one has sent a large import', async () => {
+    const { first, second, event } = await startTwoPhonesWithEvent();
+    const records = Array.from({ length: 50 }, () => createEventRecord(event.userId));
+
+    first.events.applyChanges(records.map((record) => ({ kind: 'create', record })));
+    second.events.update(event.id, { hidden: true });
+
+    await waitUntil(() => expect(first.events.find(event.id).hidden).toBe(true));
   });
 
   it('keep the first document when both create the same record', async () => {

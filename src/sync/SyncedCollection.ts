@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 import { applyPatch, type RecordChange, type RecordPatch } from '@belfry/core/model/recordPatch';
 import type { SyncedRecord } from '@belfry/core/model/syncedRecord';
+import { MINUTE_MS } from '@belfry/core/time/durations';
 import { dequal } from 'dequal';
 import {
   collection,
@@ -8,6 +9,7 @@ import {
   query,
   Timestamp,
   where,
+  type CollectionReference,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { z } from 'zod';
@@ -23,8 +25,12 @@ import {
 import { createValueStore } from '../storage/createValueStore';
 import { createRecordHandler, recordWriteSchema, type RecordWrite } from './createRecordHandler';
 import { listenToQuery } from './listeners';
+import { pauseDuringBacklog } from './pauseDuringBacklog';
 
-/** `cursorMs` is the newest pulled `updatedAt`, rounded down; null before the first pull. */
+/** `updatedAt` is the time of the request, so concurrent writes can commit in another order. */
+const MAX_COMMIT_DELAY_MS = MINUTE_MS;
+
+/** Every document with `updatedAt <= cursorMs` has been pulled. Null before the first pull. */
 const pullStateSchema = z.object({ cursorMs: z.number().nullable() });
 
 interface SyncedCollectionOptions<Value> extends RecordStoreOptions<Value> {
@@ -37,6 +43,7 @@ export class SyncedCollection<Value extends SyncedRecord> {
   /** Includes tombstones. */
   readonly store: RecordStore<Value>;
   private readonly pullState: StoreApi<z.infer<typeof pullStateSchema>>;
+  private newestUpdatedAt: number;
 
   constructor(
     private readonly account: AccountScope,
@@ -49,6 +56,7 @@ export class SyncedCollection<Value extends SyncedRecord> {
       initialState: { cursorMs: null },
     });
     if (this.store.hasQuarantinedPartition) this.pullState.setState({ cursorMs: null });
+    this.newestUpdatedAt = this.pullState.getState().cursorMs ?? 0;
   }
 
   find(id: string): Value | undefined {
@@ -91,21 +99,12 @@ export class SyncedCollection<Value extends SyncedRecord> {
   }
 
   startSync(): Unsubscribe {
-    const { userId, services, outbox } = this.account;
+    const { services, outbox } = this.account;
     const { name, path = name } = this.options;
     const reference = collection(services.firebase.firestore, path);
-    const changesQuery = query(
-      reference,
-      where('userId', '==', userId),
-      where('updatedAt', '>', Timestamp.fromMillis(this.pullState.getState().cursorMs ?? 0)),
-      orderBy('updatedAt'),
-    );
     return combineUnsubscribes([
       outbox.registerHandler(createRecordHandler(reference, (id) => this.find(id))),
-      listenToQuery(changesQuery, {
-        next: (snapshot) => this.applySnapshot(snapshot),
-        error: (error) => services.logger.logError(`Pulling ${name} failed`, error),
-      }),
+      pauseDuringBacklog(outbox, name, () => this.listenToChanges(reference)),
     ]);
   }
 
@@ -120,27 +119,48 @@ export class SyncedCollection<Value extends SyncedRecord> {
     });
   }
 
+  private listenToChanges(reference: CollectionReference): Unsubscribe {
+    const { userId, services } = this.account;
+    const changesQuery = query(
+      reference,
+      where('userId', '==', userId),
+      where('updatedAt', '>', Timestamp.fromMillis(this.pullState.getState().cursorMs ?? 0)),
+      orderBy('updatedAt'),
+    );
+    return listenToQuery(changesQuery, {
+      next: (snapshot) => this.applySnapshot(snapshot),
+      error: (error) => services.logger.logError(`Pulling ${this.options.name} failed`, error),
+    });
+  }
+
   private applySnapshot(snapshot: QuerySnapshot): void {
     const pulledRecords = new Map<string, Value>();
     for (const { type, doc } of snapshot.docChanges({ includeMetadataChanges: true })) {
       if (type === 'removed' || doc.metadata.hasPendingWrites) continue;
+      const updatedAt = (doc.get('updatedAt') as Timestamp).toMillis();
+      this.newestUpdatedAt = Math.max(this.newestUpdatedAt, Math.floor(updatedAt));
       const result = this.options.schema.safeParse(doc.data());
       if (result.success) pulledRecords.set(doc.id, result.data);
       else this.account.services.logger.logError(`${doc.ref.path} is invalid`, result.error);
     }
     if (pulledRecords.size > 0) this.storePulledRecords(pulledRecords);
+    if (!snapshot.metadata.fromCache) this.advanceCursor(snapshot);
+  }
 
-    if (snapshot.metadata.fromCache) return;
-    const newestDocument = snapshot.docs.findLast((doc) => !doc.metadata.hasPendingWrites);
-    const updatedAt = newestDocument?.get('updatedAt') as Timestamp | undefined;
-    const cursorMs = updatedAt?.toMillis() ?? this.pullState.getState().cursorMs ?? 0;
-    this.pullState.setState({ cursorMs: Math.floor(cursorMs) });
+  private advanceCursor({ metadata }: QuerySnapshot): void {
+    const storedCursorMs = this.pullState.getState().cursorMs;
+    const maxCursorMs = this.account.services.clock.getNowMs() - MAX_COMMIT_DELAY_MS;
+    // A pending write hides the server's version of its document, which is therefore not pulled yet.
+    const cursorMs = metadata.hasPendingWrites
+      ? (storedCursorMs ?? 0)
+      : Math.min(this.newestUpdatedAt, maxCursorMs);
+    if (cursorMs !== storedCursorMs) this.pullState.setState({ cursorMs });
   }
 
   /** The phone's unsent patches stay on top of the pulled values. */
   private storePulledRecords(pulledRecords: Map<string, Value>): void {
-    for (const entry of this.account.outbox.listEntries()) {
-      if (entry.kind !== this.options.name) continue;
+    const documentKeys = new Set([...pulledRecords.keys()].map((id) => this.getDocumentKey(id)));
+    for (const entry of this.account.outbox.listEntries(documentKeys)) {
       const { id, patch } = recordWriteSchema.parse(entry.payload);
       const record = pulledRecords.get(id);
       if (record !== undefined && patch !== null) pulledRecords.set(id, applyPatch(record, patch));

@@ -23,6 +23,10 @@ export function createRecordHandler(
 ): OutboxHandler<RecordWrite> {
   const commitWrite = createWriteBatcher(reference.firestore);
 
+  async function isOnServer(id: string): Promise<boolean> {
+    return (await getDocFromServer(doc(reference, id))).exists();
+  }
+
   async function createDocument(id: string): Promise<void> {
     const record = findRecord(id);
     // The record's partition was quarantined.
@@ -32,14 +36,19 @@ export function createRecordHandler(
       await commitWrite((batch) => batch.set(doc(reference, id), data));
     } catch (error) {
       // The rules refuse to overwrite a document that another phone or an earlier attempt created.
-      const exists = isRefusal(error) && (await getDocFromServer(doc(reference, id))).exists();
-      if (!exists) throw error;
+      if (!isRefusal(error) || !(await isOnServer(id))) throw error;
     }
   }
 
-  function updateDocument(id: string, patch: object): Promise<void> {
+  async function updateDocument(id: string, patch: object): Promise<void> {
     const data = { ...patch, updatedAt: serverTimestamp() };
-    return commitWrite((batch) => batch.update(doc(reference, id), data));
+    try {
+      await commitWrite((batch) => batch.update(doc(reference, id), data));
+    } catch (error) {
+      if (!isRefusal(error) || (await isOnServer(id))) throw error;
+      // The entry that created the record was in a quarantined partition of the outbox.
+      await createDocument(id);
+    }
   }
 
   return {

@@ -6,7 +6,7 @@ import { createRecordStore } from '../storage/createRecordStore';
 import type { LiveSource } from './liveSource';
 
 const MAX_VALUE_COUNT = 100;
-/** In characters of JSON. Android gives AsyncStorage 6 MB for all of the app's data. */
+/** In characters of JSON. The whole cache is read at every start. */
 const MAX_CACHE_LENGTH = 500_000;
 
 const getSnapshotStore = memoizeByScope((account: AccountScope) =>
