@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useEvents } from '../calendar/events';
 import { joinDetails } from '../calendar/eventText';
-import { getCourseCollection } from '../courses/courseCollection';
+import { useCourse } from '../courses/courses';
 import { useAccount } from '../services/scopes';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -32,12 +32,8 @@ function RemainingAbsences({ count }: { count: number }): ReactNode {
 export function AttendanceSummary({ courseId }: { courseId: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const account = useAccount();
-  const { records } = useStore(getAttendanceCollection(account).store);
-  const allowance = useStore(
-    getCourseCollection(account).store,
-    (courses) => courses.records.get(courseId)?.absenceAllowance ?? null,
-  );
+  const { records } = useStore(getAttendanceCollection(useAccount()).store);
+  const allowance = useCourse(courseId)?.absenceAllowance ?? null;
   const totals = countAttendance(courseId, useEvents(), records);
   const { states, markedCount, presentCount, absentCount, excusedCount } = totals;
   return (

@@ -17,6 +17,7 @@ import { Text } from '../ui/Text';
 import type { Refresh } from '../ui/useRefreshControl';
 import { ConnectionBanners } from '../university/ConnectionBanners';
 import { useConnections } from '../university/connectionCollection';
+import { getOldestImportAt } from '../university/portalStatus';
 import { useDataAge } from '../university/useDataAge';
 import { CourseworkRow } from './CourseworkRow';
 import type { CourseworkListEntry, CourseworkStatus } from './listCourseworkEntries';
@@ -66,8 +67,7 @@ function ImportFootnote(): ReactNode {
   const { t } = useTranslation();
   const hasConnection = useConnections().length > 0;
   const portals = useCourseworkPortals();
-  const importTimes = portals.flatMap(({ lastImportAt }) => lastImportAt ?? []);
-  const dataAge = useDataAge(importTimes.length === 0 ? null : Math.min(...importTimes));
+  const dataAge = useDataAge(getOldestImportAt(portals));
   if (!hasConnection) return null;
   return (
     <Text variant="secondary" color="textSecondary" align="center" style={styles.footnote}>

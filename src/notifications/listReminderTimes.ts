@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from '@belfry/core/time/durations';
-import { toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
+import { getMidnightMs, toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
 
 import type { ReminderCause } from './reminderCauses';
 
@@ -15,8 +15,7 @@ const QUIET_HOURS_START_MS = 22 * HOUR_MS;
 const QUIET_HOURS_END_MS = 7 * HOUR_MS;
 
 function setTimeOfDay(epochMs: number, timeOfDayMs: number, timeZone: string): number {
-  const wallTimeMs = toWallTimeMs(epochMs, timeZone);
-  return toEpochMs(wallTimeMs - (wallTimeMs % DAY_MS) + timeOfDayMs, timeZone);
+  return toEpochMs(getMidnightMs(toWallTimeMs(epochMs, timeZone)) + timeOfDayMs, timeZone);
 }
 
 /** Moves a time between 22:00 and 07:00 to the preceding 20:00. */

@@ -43,10 +43,10 @@ export function createConnection(
 /** The update also revives a tombstone that this phone has not pulled yet. */
 export function saveConnection(account: AccountScope, connection: Connection): void {
   const connections = getConnectionCollection(account);
+  const primaryId = findPrimaryConnection(account)?.id;
   if (connections.find(connection.id) === undefined) connections.create(connection);
   connections.update(connection.id, { deleted: false, institution: connection.institution });
   // Without a stored choice, another phone could list the connections in another order.
-  const primaryId = findPrimaryConnection(account)?.id;
   if (listConnections(account).length > 1 && primaryId !== undefined) {
     updateProfile(account, { 'preferences.primaryConnectionId': primaryId });
   }

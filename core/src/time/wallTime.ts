@@ -31,6 +31,10 @@ export function toWallTimeMs(epochMs: number, timeZone: string): number {
   return epochMs + getOffsetMs(epochMs, timeZone);
 }
 
+export function getMidnightMs(wallTimeMs: number): number {
+  return Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
+}
+
 /** Ascending: none for a time that daylight saving skips, two for one that it repeats. */
 export function listInstants(wallTimeMs: number, timeZone: string): number[] {
   const beforeMs = wallTimeMs - getOffsetMs(wallTimeMs - DAY_MS, timeZone);

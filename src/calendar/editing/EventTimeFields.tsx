@@ -1,3 +1,4 @@
+import { getMidnightMs } from '@belfry/core/time/wallTime';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { OverlapWarning } from '../OverlapWarning';
 import { ZoneNotice } from '../ZoneNotice';
 import { getRepeatUntilMs, listOccurrenceTimes, REPEATS, type EventFormValues } from './eventForm';
-import { getMidnightMs, setEndTime, setStart, toTimeFields } from './eventTimes';
+import { setEndTime, setStart, toTimeFields } from './eventTimes';
 
 interface EventTimeFieldsProps {
   control: Control<EventFormValues>;

@@ -4,11 +4,12 @@ import {
   resolveFields,
   type RecordChange,
 } from '@belfry/core/model/recordPatch';
+import { getMidnightMs } from '@belfry/core/time/wallTime';
 import { dequal } from 'dequal';
 
 import { generateRecordId } from '../../storage/generateId';
 import { listOccurrenceTimes, type EventFormValues } from './eventForm';
-import { getMidnightMs, shiftTimes, toEventTimes, toTimeFields } from './eventTimes';
+import { shiftTimes, toEventTimes, toTimeFields } from './eventTimes';
 
 interface EventEdit {
   initialValues: EventFormValues;

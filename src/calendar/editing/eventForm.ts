@@ -1,16 +1,11 @@
 import type { EventFields } from '@belfry/core/model/event';
 import { MAX_TITLE_LENGTH } from '@belfry/core/model/limits';
 import { DAY_MS, WEEK_MS } from '@belfry/core/time/durations';
+import { getMidnightMs } from '@belfry/core/time/wallTime';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import {
-  DEFAULT_DURATION_MS,
-  getMidnightMs,
-  shiftTimes,
-  toEventTimes,
-  type EventTimes,
-} from './eventTimes';
+import { DEFAULT_DURATION_MS, shiftTimes, toEventTimes, type EventTimes } from './eventTimes';
 
 export const EVENT_KINDS = ['class', 'exam', 'other'] as const;
 export const REPEATS = ['never', 'weekly', 'fortnightly'] as const;

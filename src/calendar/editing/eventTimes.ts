@@ -2,7 +2,7 @@ import type { EventFields } from '@belfry/core/model/event';
 import { DAY_MS, HOUR_MS } from '@belfry/core/time/durations';
 import { getEventDates } from '@belfry/core/time/eventDates';
 import { getLocalDate, type LocalDate } from '@belfry/core/time/localDate';
-import { toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
+import { getMidnightMs, toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
 
 const DEFAULT_START_HOUR = 9;
 export const DEFAULT_DURATION_MS = HOUR_MS;
@@ -14,10 +14,6 @@ export interface EventTimes {
   allDay: boolean;
   startMs: number;
   endMs: number;
-}
-
-export function getMidnightMs(wallTimeMs: number): number {
-  return Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
 }
 
 export function toEventTimes(fields: TimeFields, timeZone: string): EventTimes {

@@ -116,6 +116,15 @@ describe('coursework', () => {
     ]);
   });
 
+  it('leaves the done state unknown when the planner with its completion marks is refused', async () => {
+    const routes = {
+      [ASSIGNMENTS_PATH]: { json: [ASSIGNMENT] },
+      '/planner/items': { status: 403 },
+    };
+
+    expect((await fetchSnapshot(routes)).coursework).toMatchObject([{ done: null }]);
+  });
+
   it('adds an ungraded quiz, but no announcement, from the planner', async () => {
     const item = { plannable_id: '1', course_id: '7', plannable: { title: 'Practice' } };
     const plannerItems = ['quiz', 'announcement'].map((type) => ({

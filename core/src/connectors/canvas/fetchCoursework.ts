@@ -14,7 +14,8 @@ interface CourseContent {
   courseId: string;
   courseUrl: string;
   assignments: CanvasAssignment[];
-  plannerItems: PlannerItem[];
+  /** Undefined when Canvas refused access to the planner. */
+  plannerItems: PlannerItem[] | undefined;
 }
 
 function isSubmitted({ submission }: CanvasAssignment): boolean {
@@ -41,7 +42,7 @@ function getAssignmentId(item: PlannerItem): string | null {
 }
 
 function listAssignments(content: CourseContent): ImportedCoursework[] {
-  const markedIds = new Set(content.plannerItems.filter(isMarkedComplete).map(getAssignmentId));
+  const markedIds = content.plannerItems?.filter(isMarkedComplete).map(getAssignmentId);
   return content.assignments.map((assignment) => ({
     externalId: `assignment_${assignment.id}`,
     courseExternalId: content.courseId,
@@ -49,14 +50,14 @@ function listAssignments(content: CourseContent): ImportedCoursework[] {
     title: assignment.name.trim(),
     dueAt: assignment.due_at ?? null,
     sourceUrl: `${content.courseUrl}/assignments/${assignment.id}`,
-    done: isSubmitted(assignment) || markedIds.has(assignment.id),
+    done: isSubmitted(assignment) || (markedIds?.includes(assignment.id) ?? null),
   }));
 }
 
 /** An ungraded classic quiz has no assignment, so only the planner lists it. */
 function listUngradedQuizzes(content: CourseContent): ImportedCoursework[] {
   const gradedQuizIds = new Set(content.assignments.map((assignment) => assignment.quiz_id));
-  return content.plannerItems
+  return (content.plannerItems ?? [])
     .filter((item) => item.plannable_type === 'quiz')
     .filter((item) => getAssignmentId(item) === null && !gradedQuizIds.has(item.plannable_id))
     .map((item) => ({
@@ -102,7 +103,7 @@ export async function fetchCoursework(
       courseId,
       courseUrl: `${context.portal.baseUrl}/courses/${courseId}`,
       assignments,
-      plannerItems: plannerItems?.filter((item) => item.course_id === courseId) ?? [],
+      plannerItems: plannerItems?.filter((item) => item.course_id === courseId),
     };
     return [...listAssignments(content), ...listUngradedQuizzes(content)];
   });

@@ -1,5 +1,3 @@
-import { DAY_MS } from '../../time/durations';
-
 /** A DATE or DATE-TIME value. `wallTimeMs` is a wall time as in `time/wallTime`. */
 export interface DateValue {
   wallTimeMs: number;
@@ -25,8 +23,4 @@ export function parseDateValue(text: string): DateValue | null {
     isDate: false,
     isUtc: utcSuffix !== undefined,
   };
-}
-
-export function getMidnightMs(wallTimeMs: number): number {
-  return Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
 }

@@ -1,9 +1,10 @@
 import ICAL from 'ical.js';
 
 import { DAY_MS, SECOND_MS, WEEK_MS } from '../../time/durations';
+import { getMidnightMs } from '../../time/wallTime';
 import { getProperties, getText, getValues, type CalendarComponent } from './calendarComponent';
 import type { CalendarZones } from './calendarZones';
-import { getMidnightMs, parseDateValue } from './dateValue';
+import { parseDateValue } from './dateValue';
 import { UTC_ZONE, type FeedZone } from './feedZone';
 import { parseRecurrenceRule, type RecurrenceRule } from './recurrenceRule';
 import { convertWallTime, toZonedTime, type ZonedTime } from './zonedTime';

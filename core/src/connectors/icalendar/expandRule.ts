@@ -4,7 +4,7 @@
  */
 import type { TimeRange } from '../../model/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, WEEK_MS } from '../../time/durations';
-import { getMidnightMs } from './dateValue';
+import { getMidnightMs } from '../../time/wallTime';
 import { getWeekStartMs, matchesRuleDay } from './matchesRuleDay';
 import type { RecurrenceRule } from './recurrenceRule';
 import type { SpendSteps } from './stepBudget';

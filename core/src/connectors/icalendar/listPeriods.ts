@@ -1,7 +1,7 @@
 import { groupBy } from '../../import/groupBy';
 import type { TimeRange } from '../../model/primitives';
 import { DAY_MS } from '../../time/durations';
-import { getMidnightMs } from './dateValue';
+import { getMidnightMs } from '../../time/wallTime';
 import type { EventDuration, EventSchedule, Period } from './eventSchedule';
 import { expandRule } from './expandRule';
 import { UTC_ZONE } from './feedZone';
