@@ -46,6 +46,21 @@ describe('Home', () => {
     expect(screen.queryByText('No classes today')).toBeNull();
   });
 
+  it('leads to a notification that was sent while the app was closed', async () => {
+    const { student, phone } = await launchWithTimetable({ events: [LECTURE] });
+    await closeApp();
+    await writeDocument(`users/${student.userId}/notifications/changes`, {
+      payload: { type: 'import_changes', id: 'changes', changeCount: 2 },
+      sentAt: LECTURE.startsAt,
+      read: false,
+    });
+    await launchApp(phone);
+
+    await pressButton(/1 unread notification/);
+
+    expect(await screen.findByRole('button', { name: /^Unread: / })).toBeOnTheScreen();
+  });
+
   it('counts the days to the next exam', async () => {
     const exam = { kind: 'exam', ...getJanuaryTimes(15, '09:00', '11:00') };
     await launchWithTimetable({ events: [exam] });

@@ -10,10 +10,12 @@ import {
   getEventTitle,
   joinDetails,
 } from '../calendar/eventText';
+import { CourseworkRow } from '../coursework/CourseworkRow';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import type { HomeContent } from './selectHomeContent';
 
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -42,29 +44,33 @@ function ChangeRow({ event, nowMs }: { event: CalendarEvent; nowMs: number }): R
 }
 
 export function ChangesSection({
-  events,
+  content,
   nowMs,
 }: {
-  events: CalendarEvent[];
+  content: HomeContent;
   nowMs: number;
 }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (events.length === 0) return null;
+  const rows = [
+    ...content.changedEvents.map((event) => (
+      <ChangeRow key={event.id} event={event} nowMs={nowMs} />
+    )),
+    ...content.changedDeadlines.map(({ id }) => (
+      <CourseworkRow key={`coursework/${id}`} courseworkId={id} />
+    )),
+  ];
+  if (rows.length === 0) return null;
   const toggle = {
-    label: isExpanded ? t('home.showFewer') : t('calendar.showAll', { count: events.length }),
+    label: isExpanded ? t('home.showFewer') : t('calendar.showAll', { count: rows.length }),
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (
     <Section
       title={t('home.changes')}
-      action={events.length > COLLAPSED_ROW_COUNT ? toggle : undefined}
+      action={rows.length > COLLAPSED_ROW_COUNT ? toggle : undefined}
     >
-      <RowGroup>
-        {(isExpanded ? events : events.slice(0, COLLAPSED_ROW_COUNT)).map((event) => (
-          <ChangeRow key={event.id} event={event} nowMs={nowMs} />
-        ))}
-      </RowGroup>
+      <RowGroup>{isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)}</RowGroup>
     </Section>
   );
 }

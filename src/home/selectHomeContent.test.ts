@@ -63,12 +63,22 @@ describe('selectHomeContent', () => {
 
   it('lists the open deadlines within 7 days', () => {
     const coursework = [
-      { id: 'done', done: true, dueAt: Date.parse('2027-01-13') },
-      { id: 'open', done: false, dueAt: Date.parse('2027-01-19') },
-      { id: 'later', done: false, dueAt: Date.parse('2027-01-20') },
+      { id: 'done', done: true, change: null, dueAt: Date.parse('2027-01-13') },
+      { id: 'open', done: false, change: null, dueAt: Date.parse('2027-01-19') },
+      { id: 'later', done: false, change: null, dueAt: Date.parse('2027-01-20') },
     ];
 
     expect(selectContent([], { coursework }).deadlines).toMatchObject([{ id: 'open' }]);
+  });
+
+  it('lists a changed deadline as a change only when it is not among those due soon', () => {
+    const change = { kind: 'new', detectedAt: NOW_MS };
+    const coursework = [
+      { id: 'soon', done: false, change, dueAt: Date.parse('2027-01-19') },
+      { id: 'later', done: false, change, dueAt: Date.parse('2027-01-20') },
+    ];
+
+    expect(selectContent([], { coursework }).changedDeadlines).toMatchObject([{ id: 'later' }]);
   });
 
   it.each([

@@ -4,6 +4,7 @@ import { addLocalDays, getDayRange, getLocalDate } from '@belfry/core/time/local
 import { buildCalendarDay, type CalendarData, type CalendarDay } from '../calendar/calendarDays';
 import { isTimedEvent, selectUpcomingEvents, type CalendarEvent } from '../calendar/events';
 import { isDueSoon, type CourseworkItem } from '../coursework/coursework';
+import { findRecentChange } from '../coursework/describeDeadline';
 
 const NEXT_EVENT_COUNT = 3;
 const MAX_ALL_DAY_EVENT_COUNT = 2;
@@ -19,6 +20,8 @@ export interface HomeContent {
   /** Shown in addition to `nextEvents`, so that a term break displaces no class. */
   allDayEvents: CalendarEvent[];
   changedEvents: CalendarEvent[];
+  /** New or moved deadlines beyond `deadlines`, whose rows mark a change themselves. */
+  changedDeadlines: CourseworkItem[];
   deadlines: CourseworkItem[];
   nextExam: CalendarEvent | undefined;
 }
@@ -28,6 +31,11 @@ function hasRelevantChange({ change, startsAt }: CalendarEvent, nowMs: number): 
   if (change === null) return false;
   const isSoon = Math.min(startsAt, change.previousStartsAt) < nowMs + WEEK_MS;
   return isSoon || nowMs - change.detectedAt < RECENT_CHANGE_AGE_MS;
+}
+
+function isDistantChange(item: CourseworkItem, nowMs: number): boolean {
+  const isDistant = item.dueAt !== null && item.dueAt > nowMs && !isDueSoon(item, nowMs);
+  return isDistant && findRecentChange(item, nowMs) !== null;
 }
 
 function selectAllDayEvents(events: CalendarEvent[], maxStartsAt = Infinity): CalendarEvent[] {
@@ -54,6 +62,7 @@ export function selectHomeContent(data: CalendarData, nowMs: number): HomeConten
     isFreeDay,
     allDayEvents: selectAllDayEvents(remainingEvents, nextEvents[NEXT_EVENT_COUNT - 1]?.startsAt),
     changedEvents: remainingEvents.filter((event) => hasRelevantChange(event, nowMs)),
+    changedDeadlines: data.coursework.filter((item) => isDistantChange(item, nowMs)),
     deadlines: data.coursework.filter((item) => isDueSoon(item, nowMs)),
     nextExam: remainingEvents.find((event) => event.kind === 'exam' && !event.cancelled),
   };

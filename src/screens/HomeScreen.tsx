@@ -12,6 +12,7 @@ import { DeadlinesSection } from '../home/DeadlinesSection';
 import { ExamCountdown } from '../home/ExamCountdown';
 import { HomeHero } from '../home/HomeHero';
 import { selectHomeContent } from '../home/selectHomeContent';
+import { UnreadNotificationsRow } from '../home/UnreadNotificationsRow';
 import { UpNextSection } from '../home/UpNextSection';
 import { BotCard } from '../registration/BotCard';
 import { useTheme } from '../theme/theme';
@@ -60,10 +61,11 @@ export function HomeScreen(): ReactNode {
     >
       <ConnectionBanners />
       <SyncNotice />
+      <UnreadNotificationsRow />
       {isSetupFirst && emptyState}
       <BotCard />
       <UpNextSection content={content} nowMs={nowMs} />
-      <ChangesSection events={content.changedEvents} nowMs={nowMs} />
+      <ChangesSection content={content} nowMs={nowMs} />
       <DeadlinesSection deadlines={content.deadlines} />
       {content.nextExam && <ExamCountdown exam={content.nextExam} today={date} />}
       {!isSetupFirst && emptyState}

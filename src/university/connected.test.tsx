@@ -5,8 +5,9 @@ import { BackHandler } from 'react-native';
 import { PORTAL_LOGIN } from '../../dev/testLogins';
 import { createStudent, readDocument, writeRecord } from '../../test/support/backend';
 import { openLink, pressButton } from '../../test/support/interactions';
+import { launchBot, LOCAL_LEAD_TIME_MS, moveJob, scheduleLocalJob } from '../../test/support/jobs';
 import { closeApp, launchSignedIn, restartApp } from '../../test/support/phone';
-import { createConnectionRecord } from '../../test/support/records';
+import { createConnectionRecord, createCourseworkRecord } from '../../test/support/records';
 import {
   connectUniversity,
   enterPortalPassword,
@@ -140,6 +141,40 @@ describe('stored data', () => {
 });
 
 describe('the in-app browser', () => {
+  async function openOriginal({ student, phone }, sourceUrl) {
+    const item = createCourseworkRecord(student.userId, { sourceUrl });
+    await writeRecord('coursework', item);
+    await openLink(phone, `belfry://coursework/${item.id}`);
+    await pressButton('Open original');
+  }
+
+  it('passes a link outside the university to the system browser', async () => {
+    const app = await launchSignedIn();
+    await openOriginal(app, 'https://tasks.example/4');
+
+    await pressButton('Open in browser');
+
+    expect(app.phone.links.openedUrls).toEqual(['https://tasks.example/4']);
+  });
+
+  it('explains a link that is no web address', async () => {
+    await openOriginal(await launchSignedIn(), 'ftp://files.example/task.pdf');
+
+    expect(await screen.findByText('This link can’t be opened')).toBeOnTheScreen();
+  });
+
+  it('does not show a portal during the last two minutes of a Local job', async () => {
+    const app = await launchBot();
+    const { tiss } = app.simulators;
+    const job = await scheduleLocalJob(app.student);
+    app.phone.clock.sleep = () => new Promise(() => {});
+    await moveJob(job, tiss, LOCAL_LEAD_TIME_MS);
+
+    await openOriginal(app, tiss.portal.baseUrl);
+
+    expect(await screen.findByText('Registration in progress')).toBeOnTheScreen();
+  });
+
   it('opens a service under the stored session after the browser lost its cookies', async () => {
     const { phone, moodle } = await launchWithMoodle();
     await phone.browserCookies.clearCookies();

@@ -11,6 +11,8 @@ export const home: typeof english = {
   nextEvent: 'Weiter: {{day}}, {{time}}',
   nothingNext: 'Genieß die freie Zeit.',
   awaitingTimetable: 'Hier siehst du bald deinen nächsten Kurs samt Raum.',
+  unreadNotifications_one: '{{count}} ungelesene Mitteilung',
+  unreadNotifications_other: '{{count}} ungelesene Mitteilungen',
   upNext: 'Demnächst',
   calendar: 'Kalender',
   dueSoon: 'Fällig in 7 Tagen',

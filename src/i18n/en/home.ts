@@ -9,6 +9,8 @@ export const home = {
   nextEvent: 'Next: {{day}}, {{time}}',
   nothingNext: 'Enjoy the free time.',
   awaitingTimetable: 'Your next class and its room will show up here.',
+  unreadNotifications_one: '{{count}} unread notification',
+  unreadNotifications_other: '{{count}} unread notifications',
   upNext: 'Up next',
   calendar: 'Calendar',
   dueSoon: 'Due in 7 days',
