@@ -11,7 +11,7 @@ import { getRelayUrl } from './getRelayUrl';
 
 /** The extension's side of Browser Link without Chromium, for driving the app. */
 export class SimulatedBrowser {
-  private readonly credentials = generateBrowserCredentials();
+  readonly credentials = generateBrowserCredentials();
   readonly pairingCode: string;
 
   constructor(

@@ -21,7 +21,7 @@ export async function pairBrowser(
 ): Promise<PairResponse> {
   // Pinned first, since the server can pair the browser although its response is lost.
   // A QR code that repeats a known id never replaces that browser's key.
-  getPinnedKeyStore(account.device).setState((keys) => ({
+  getPinnedKeyStore(account).setState((keys) => ({
     [request.id]: request.publicKey,
     ...keys,
   }));
@@ -32,7 +32,7 @@ export async function pairBrowser(
 
 export async function revokeBrowser(account: AccountScope, browserId: string): Promise<void> {
   await callFunction(account.services, revokeBrowserContract, { browserId });
-  getPinnedKeyStore(account.device).setState(
+  getPinnedKeyStore(account).setState(
     ({ [browserId]: _revokedKey, ...otherKeys }) => otherKeys,
     true,
   );
@@ -44,7 +44,7 @@ export async function sendCode(
   target: Pick<ReplyRequest, 'browserId' | 'requestId'>,
   payload: CodePayload,
 ): Promise<ReplyResponse | { ok: false; refusal: 'unverified' }> {
-  const publicKey = getPinnedKeyStore(account.device).getState()[target.browserId];
+  const publicKey = getPinnedKeyStore(account).getState()[target.browserId];
   if (publicKey === undefined) return { ok: false, refusal: 'unverified' };
   const request = { ...target, sealedCode: sealCode(payload, publicKey) };
   const response = await callFunction(account.services, replyToBrowserContract, request);

@@ -40,7 +40,7 @@ export function refreshBrowsers(account: AccountScope): Promise<void> {
 export function usePairedBrowsers(): UseQueryResult<BrowserWithStatus[]> {
   const account = useAccount();
   const plan = usePlanStatus().activePlan;
-  const pinnedKeys = useStore(getPinnedKeyStore(account.device));
+  const pinnedKeys = useStore(getPinnedKeyStore(account));
 
   function addStatuses(browsers: PairedBrowser[]): BrowserWithStatus[] {
     const activeIds = selectActiveBrowserIds(browsers, plan);

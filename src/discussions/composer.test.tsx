@@ -2,13 +2,14 @@ import { systemClock } from '@belfry/core/time/clock';
 import { MINUTE_MS } from '@belfry/core/time/durations';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { writeDocument } from '../../test/support/backend';
 import {
   launchInThread,
   listReplies,
   openThread,
   setOnline,
 } from '../../test/support/discussionsApp';
-import { enterText, pressButton, selectMenuItem } from '../../test/support/interactions';
+import { enterText, openLink, pressButton, selectMenuItem } from '../../test/support/interactions';
 import { createPhone, restartApp } from '../../test/support/phone';
 
 const UPLOAD_URL = 'http://127.0.0.1/upload';
@@ -43,6 +44,29 @@ it('keeps the text and the attachments of a draft across a restart', async () =>
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
   await expectSentAttachment(thread, { kind: 'image', url: UPLOAD_URL });
+});
+
+it.each([
+  ['member', 'Post not available'],
+  ['moderator', /^Hidden\./],
+])('shows a %s the draft of a thread that has been hidden', async (role, expectedNotice) => {
+  const { thread } = await launchInThread({ role });
+  await enterText('Write a reply', 'Half a thought');
+
+  await writeDocument(`posts/${thread.id}`, { hidden: true });
+
+  await screen.findByText(expectedNotice);
+  expect(screen.getByText('Half a thought')).toBeOnTheScreen();
+});
+
+it('warns that signing out removes a draft', async () => {
+  const { phone } = await launchInThread();
+  await enterText('Write a reply', 'Half a thought');
+  await openLink(phone, 'belfry://settings');
+
+  await pressButton(/Sign out/);
+
+  expect(await screen.findByText(/^1 draft of a post hasn’t been sent/)).toBeOnTheScreen();
 });
 
 it('keeps a text of 4,001 characters, but does not send it', async () => {

@@ -1,6 +1,7 @@
 import { systemClock } from '@belfry/core/time/clock';
 import { DAY_MS } from '@belfry/core/time/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { readDocument, writeDocument } from '../../test/support/backend';
 import {
@@ -9,7 +10,7 @@ import {
   openThread,
   sendReply,
   setOnline,
-  writeNumberedReplies,
+  writeNumberedPosts,
   writeReply,
 } from '../../test/support/discussionsApp';
 import { createAttachmentRecord } from '../../test/support/discussionsRecords';
@@ -44,7 +45,7 @@ describe('reading', () => {
 
   it('loads the next page at the end of the list', async () => {
     const { thread } = await launchInThread();
-    await writeNumberedReplies(thread, 26);
+    await writeNumberedPosts({ communityId: thread.communityId, threadId: thread.id }, 26);
     const firstReply = await screen.findByText('Answer 1');
 
     await fireEvent.scroll(firstReply, { nativeEvent: { contentOffset: { x: 0, y: 1000 } } });
@@ -91,6 +92,16 @@ describe('reading', () => {
     expect(phone.attachmentFiles.openedUrls).toEqual(['http://127.0.0.1/notes.pdf']);
   });
 
+  it('loads no attachment without a media store', async () => {
+    await launchInThread({
+      phone: createPhone({ mediaStore: null }),
+      threadProperties: { attachments: [createAttachmentRecord({ kind: 'image' })] },
+    });
+
+    expect(screen.getByText('Photo')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('View photo')).not.toBeOnTheScreen();
+  });
+
   it('shows a vote on the student’s other phone', async () => {
     const { student, thread } = await launchInThread();
     await pressButton('Vote up, 0 votes');
@@ -106,9 +117,9 @@ describe('reading', () => {
 
 describe('own posts', () => {
   async function launchWithOwnReply() {
-    const { student, thread } = await launchInThread();
+    const { student, phone, thread } = await launchInThread();
     await writeReply(thread, { authorId: student.userId, body: 'First version' });
-    return thread;
+    return { phone, thread };
   }
 
   it('marks an edited reply', async () => {
@@ -122,8 +133,21 @@ describe('own posts', () => {
     expect(screen.getByText(/· edited$/)).toBeOnTheScreen();
   });
 
+  it('asks before closing an edit that the server has not received', async () => {
+    const { phone } = await launchWithOwnReply();
+    await selectMenuItem('Options for your post', 'Edit');
+    await enterText('Your post', 'Second version');
+    await disableNetwork(phone.firebase.firestore);
+    await pressButton('Save');
+    await screen.findByText(/· edited$/, { includeHiddenElements: true });
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
   it('deletes a reply', async () => {
-    const thread = await launchWithOwnReply();
+    const { thread } = await launchWithOwnReply();
 
     await selectMenuItem('Options for your post', 'Delete');
     await pressButton('Delete');

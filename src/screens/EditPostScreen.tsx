@@ -3,14 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentPills } from '../discussions/attachments/AttachmentPills';
 import { BodyLengthNotice } from '../discussions/composer/BodyLengthNotice';
 import { PostBodyField } from '../discussions/composer/PostBodyField';
-import { AttachmentPills } from '../discussions/attachments/AttachmentPills';
 import { editPost } from '../discussions/posts/postActions';
 import { PostUnavailableState } from '../discussions/posts/PostUnavailableState';
 import { usePost } from '../discussions/posts/usePost';
 import type { ScreenProps } from '../navigation/types';
 import { useAccount } from '../services/scopes';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { LiveState } from '../ui/LiveState';
 import { ScrollScreen } from '../ui/Screen';
@@ -22,8 +23,10 @@ function EditPostForm({ post, header }: { post: Post; header: ReactNode }): Reac
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const [body, setBody] = useState(post.body);
-  const isChanged = body.trim() !== post.body;
+  // Firestore applies an edit to `post` before the server has accepted it.
+  const [initialBody] = useState(post.body);
+  const [body, setBody] = useState(initialBody);
+  const isChanged = body.trim() !== initialBody;
   const guard = useDiscardGuard(isChanged);
   const save = useAsyncAction(async () => {
     if (isChanged) await editPost(account, post.id, body.trim());
@@ -33,13 +36,16 @@ function EditPostForm({ post, header }: { post: Post; header: ReactNode }): Reac
   const saveButton = (
     <Button
       label={t('common.save')}
-      disabled={!postContentSchema.safeParse({ ...post, body }).success}
+      disabled={post.hidden || !postContentSchema.safeParse({ ...post, body }).success}
       isLoading={save.isRunning}
       onPress={() => save.run()}
     />
   );
   return (
     <ScrollScreen header={header} footer={saveButton}>
+      {post.hidden && (
+        <Banner tone="warning" icon="eye-off-outline" message={t('discussions.post.ownHidden')} />
+      )}
       <PostBodyField value={body} onChangeText={setBody} />
       <BodyLengthNotice body={body} />
       <AttachmentPills attachments={post.attachments} />

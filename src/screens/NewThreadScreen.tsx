@@ -26,7 +26,7 @@ export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>)
         <Button
           label={t('discussions.composer.post')}
           disabled={!composer.canSend}
-          onPress={composer.send}
+          onPress={composer.sendDraft}
         />
       }
     >

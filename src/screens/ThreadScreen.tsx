@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CommunityProvider } from '../discussions/communities/CommunityProvider';
 import { useOpenCommunity } from '../discussions/communities/openCommunity';
+import { ClosedThreadDraft } from '../discussions/composer/ClosedThreadDraft';
 import { PostUnavailableState } from '../discussions/posts/PostUnavailableState';
 import { ThreadView } from '../discussions/posts/ThreadView';
 import { usePost } from '../discussions/posts/usePost';
@@ -20,6 +21,7 @@ function ThreadLoader({ threadId }: { threadId: string }): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title={community.title} />}>
       {post === null ? <PostUnavailableState /> : <LiveState status={status} />}
+      {post === null && <ClosedThreadDraft list={{ communityId: community.id, threadId }} />}
     </ScrollScreen>
   );
 }

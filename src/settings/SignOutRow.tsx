@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { signOut } from '../account/session';
+import { useDraftCount } from '../discussions/composer/drafts';
 import { useJobs } from '../registration/jobs';
 import { getDeviceId } from '../registration/local/deviceId';
 import { useAccount, useDevice } from '../services/scopes';
@@ -15,12 +16,14 @@ function useSignOutWarnings(): string[] {
   const { t } = useTranslation();
   const { device, outbox } = useAccount();
   const changeCount = useStore(outbox.store, ({ records }) => records.size);
+  const draftCount = useDraftCount();
   const jobCount = useJobs().filter(
     (job) => isJobOpen(job) && job.mode === 'local' && job.deviceId === getDeviceId(device),
   ).length;
 
   const warnings: string[] = [];
   if (changeCount > 0) warnings.push(t('settings.signOut.unsynced', { count: changeCount }));
+  if (draftCount > 0) warnings.push(t('settings.signOut.drafts', { count: draftCount }));
   if (jobCount > 0) warnings.push(t('settings.signOut.localJobs', { count: jobCount }));
   return warnings;
 }

@@ -2,11 +2,10 @@ import { assertFails } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
 import { expect, it } from 'vitest';
 
-import { actors, COMMUNITY_ID, listAllowedActors } from '../support/discussionsRules';
+import { actors, COMMUNITY_ID, listAllowedActors, SIGNED_IN } from '../support/discussionsRules';
 import { seedDocument } from '../support/rules';
 
 const { owner, otherMember } = actors;
-const SIGNED_IN = ['owner', 'otherMember', 'nonMember', 'moderator'];
 const COMMUNITY_PATH = `communities/${COMMUNITY_ID}`;
 const COURSE_PATH = `courses/${COMMUNITY_ID}`;
 const MEMBERSHIP_PATH = `memberships/${owner.userId}_${COMMUNITY_ID}`;
@@ -55,3 +54,25 @@ it.each([
 
 it('denies a block whose field differs from its id, which account deletion would miss', () =>
   assertFails(setDoc(doc(owner.firestore, BLOCK_PATH), { ...BLOCK, blockedUserId: 'other' })));
+
+it('lets only the owner update a block', async () => {
+  await seedDocument(BLOCK_PATH, BLOCK);
+
+  const allowedActors = await listAllowedActors(({ firestore }) =>
+    setDoc(doc(firestore, BLOCK_PATH), { ...BLOCK, displayName: 'Renamed' }),
+  );
+
+  expect(allowedActors).toEqual(['owner']);
+});
+
+it.each([
+  ['oneself', owner.userId],
+  ['a deleted account', 'deletedUser'],
+])('denies blocking %s', (_name, blockedUserId) =>
+  assertFails(
+    setDoc(doc(owner.firestore, `users/${owner.userId}/blockedUsers/${blockedUserId}`), {
+      ...BLOCK,
+      blockedUserId,
+    }),
+  ),
+);

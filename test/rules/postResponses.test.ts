@@ -130,6 +130,20 @@ it.each([{ state: 'resolved' }, { reason: 'boring' }, { communityId: 'other' }])
     assertFails(writeResponse(owner, 'reports', await seedClassmatePost(), properties)),
 );
 
+it('lets only its owner write a follow again', async () => {
+  const thread = await seedClassmatePost();
+  await writeResponse(owner, 'follows', thread);
+
+  const allowedActors = await listAllowedActors(({ firestore }) =>
+    writeResponse({ firestore, userId: owner.userId }, 'follows', thread),
+  );
+
+  expect(allowedActors).toEqual(['owner']);
+});
+
+it('denies following a reply', async () =>
+  assertFails(writeResponse(owner, 'follows', await seedClassmatePost({ threadId: 'thread' }))));
+
 it('denies a report by the author', async () =>
   assertFails(writeResponse(owner, 'reports', await seedPost())));
 

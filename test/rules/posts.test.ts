@@ -22,6 +22,7 @@ import {
   MEMBERS,
   seedConnection,
   seedPost,
+  SIGNED_IN,
 } from '../support/discussionsRules';
 import { createDeletedUser, createUser } from '../support/rules';
 
@@ -59,6 +60,12 @@ function updatePost({ firestore }, post, patch) {
 describe('reading', () => {
   it('lets members read a post', async () => {
     expect(await listAllowedActors((actor) => readPost(actor, thread))).toEqual(MEMBERS);
+  });
+
+  it('lets signed-in users see that a post does not exist', async () => {
+    expect(await listAllowedActors((actor) => readPost(actor, { id: 'removed' }))).toEqual(
+      SIGNED_IN,
+    );
   });
 
   it('lets only the author and moderators read a hidden post', async () => {
@@ -186,6 +193,9 @@ describe('changing', () => {
 
   it('denies an edit that is not marked as one', () =>
     assertFails(updatePost(owner, thread, { body: 'Changed' })));
+
+  it('denies a deletion that keeps the text', () =>
+    assertFails(updatePost(owner, thread, { deleted: true })));
 
   it('denies editing a hidden post', () => assertFails(updatePost(owner, hiddenThread, EDIT)));
 });

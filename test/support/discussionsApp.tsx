@@ -33,16 +33,16 @@ export function writeReply(thread, properties) {
   return writePost(thread.communityId, { threadId: thread.id, ...properties });
 }
 
-/** Writes "Answer 1" to "Answer <replyCount>", oldest first. */
-export function writeNumberedReplies({ id: threadId, communityId }, replyCount) {
+/** Writes "Answer 1" to "Answer <postCount>", oldest first. */
+export function writeNumberedPosts({ communityId, threadId }, postCount) {
   const batch = writeBatch(adminFirestore);
-  for (let number = 1; number <= replyCount; number++) {
-    const reply = createPostRecord(communityId, {
+  for (let number = 1; number <= postCount; number++) {
+    const post = createPostRecord(communityId, {
       threadId,
       body: `Answer ${number}`,
       createdAt: new Date(number),
     });
-    batch.set(doc(adminFirestore, 'posts', reply.id), reply);
+    batch.set(doc(adminFirestore, 'posts', post.id), post);
   }
   return batch.commit();
 }

@@ -30,6 +30,7 @@ export const actors = {
 };
 
 export const MEMBERS = ['owner', 'otherMember', 'moderator'];
+export const SIGNED_IN = ['owner', 'otherMember', 'nonMember', 'moderator'];
 
 /** The names of the actors for whom the rules allow `operation`. */
 export async function listAllowedActors(operation) {

@@ -6,7 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../ui/Pill';
 import { ATTACHMENT_ICONS } from './formatAttachment';
 
-export function AttachmentPills({ attachments }: { attachments: Attachment[] }): ReactNode {
+interface AttachmentPillsProps {
+  attachments: Pick<Attachment, 'id' | 'kind' | 'name'>[];
+}
+
+export function AttachmentPills({ attachments }: AttachmentPillsProps): ReactNode {
   const { t } = useTranslation();
   if (attachments.length === 0) return null;
   return (

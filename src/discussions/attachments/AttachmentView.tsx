@@ -14,6 +14,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAsyncAction } from '../../ui/useAsyncAction';
+import { AttachmentPills } from './AttachmentPills';
 import { formatFileSize } from './formatAttachment';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -71,6 +72,9 @@ function FileAttachment({ attachment }: AttachmentProps): ReactNode {
 }
 
 export function AttachmentView({ attachment }: AttachmentProps): ReactNode {
+  // Without a media store only a modified client can attach a URL, whose host would see each reader.
+  if (useServices().mediaStore === null) return <AttachmentPills attachments={[attachment]} />;
+
   switch (attachment.kind) {
     case 'image':
       return <PhotoAttachment attachment={attachment} />;

@@ -9,12 +9,12 @@ import { ATTACHMENT_ICONS } from '../attachments/formatAttachment';
 import { PillButton } from '../PillButton';
 import type { Composer } from './useComposer';
 
-export function useAttachActions({ attach }: Composer): MenuAction[] {
+export function useAttachActions({ attachMedia }: Composer): MenuAction[] {
   const { t } = useTranslation();
   return attachmentSchema.shape.kind.options.map((kind) => ({
     label: t(`discussions.attachments.kinds.${kind}`),
     icon: ATTACHMENT_ICONS[kind],
-    onPress: () => attach(kind),
+    onPress: () => attachMedia(kind),
   }));
 }
 

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 
 const COUNTER_THRESHOLD = 200;
 
-/** The field has no `maxLength`, which would cut off pasted text without a word. */
+/** The field has no `maxLength`, which would silently truncate pasted text. */
 export function BodyLengthNotice({ body }: { body: string }): ReactNode {
   const { t } = useTranslation();
   const remainingCount = MAX_POST_LENGTH - body.trim().length;

@@ -9,19 +9,19 @@ import { useTheme } from '../../theme/theme';
 import { TYPOGRAPHY } from '../../theme/typography';
 import { ActionMenu } from '../../ui/ActionMenu';
 import { IconButton } from '../../ui/IconButton';
+import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import type { PostListKey } from '../posts/postOrder';
 import { useAttachActions } from './AttachButtons';
 import { DraftDetails } from './DraftDetails';
+import { isDraftEmpty } from './drafts';
 import { RecordingBar } from './RecordingBar';
 import { useComposer, type Composer } from './useComposer';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 function InputRow({ composer }: { composer: Composer }): ReactNode {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const styles = useStyles();
-  const { draft, canSend, setBody, attach, send } = composer;
-  const isEmpty = draft.body.trim() === '' && draft.attachments.length === 0;
+  const { draft, canSend, setBody, attachMedia, sendDraft } = composer;
   const attachActions = useAttachActions(composer);
 
   return (
@@ -43,12 +43,12 @@ function InputRow({ composer }: { composer: Composer }): ReactNode {
         onChangeText={setBody}
         style={[styles.input, draft.body === '' && styles.emptyInput]}
       />
-      {isEmpty ? (
+      {isDraftEmpty(draft) ? (
         <IconButton
           icon="mic-outline"
           tint={colors.primary}
           label={t('discussions.composer.record')}
-          onPress={() => attach('voice')}
+          onPress={() => attachMedia('voice')}
         />
       ) : (
         <IconButton
@@ -56,7 +56,7 @@ function InputRow({ composer }: { composer: Composer }): ReactNode {
           icon="arrow-up"
           label={t('discussions.composer.send')}
           disabled={!canSend}
-          onPress={send}
+          onPress={sendDraft}
         />
       )}
     </View>
@@ -73,7 +73,7 @@ export function ReplyComposer({ list, onSent }: ReplyComposerProps): ReactNode {
   const composer = useComposer(list, onSent);
   const { startedAt, stop } = composer.recorder;
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = SPACING.small + (useIsKeyboardVisible() ? 0 : bottom);
+  const paddingBottom = SPACING.small + (useIsKeyboardOpen() ? 0 : bottom);
   return (
     <View style={[styles.composer, { paddingBottom }]}>
       <ScrollView

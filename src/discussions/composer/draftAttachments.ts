@@ -8,7 +8,7 @@ import { runInBackground } from '../../services/runInBackground';
 import { memoizeByScope, useAccount, type AccountScope } from '../../services/scopes';
 import { generateId } from '../../storage/generateId';
 import { removeUpload } from '../attachments/removeUpload';
-import { getDraft, listDrafts, updateDraft, type DraftAttachment } from './drafts';
+import { getDraft, listDrafts, updateDraft, type Draft, type DraftAttachment } from './drafts';
 
 /** `missing`: the system removed the local file before it was uploaded. */
 export type UploadStatus =
@@ -86,6 +86,11 @@ export function removeAttachment(
   updateDraft(account, draftId, { attachments });
   if (attachment.url !== null) removeUpload(account.services, attachment.url);
   account.services.attachmentFiles.removeLocalFile(attachment.uri);
+}
+
+export function discardDraft(account: AccountScope, draft: Draft): void {
+  for (const attachment of draft.attachments) removeAttachment(account, draft.id, attachment);
+  updateDraft(account, draft.id, { body: '' });
 }
 
 export function useUploadStatus({ id, uri, url }: DraftAttachment): UploadStatus {

@@ -32,6 +32,10 @@ function createEmptyDraft(id: string): Draft {
   return { id, body: '', attachments: [] };
 }
 
+export function isDraftEmpty({ body, attachments }: Draft): boolean {
+  return body.trim() === '' && attachments.length === 0;
+}
+
 export function listDrafts(account: AccountScope): Draft[] {
   return [...getDraftStore(account).getState().records.values()];
 }
@@ -43,6 +47,13 @@ export function getDraft(account: AccountScope, draftId: string): Draft {
 export function useDraft(draftId: string): Draft {
   const draft = useStore(getDraftStore(useAccount()), ({ records }) => records.get(draftId));
   return draft ?? createEmptyDraft(draftId);
+}
+
+export function useDraftCount(): number {
+  return useStore(
+    getDraftStore(useAccount()),
+    ({ records }) => [...records.values()].filter((draft) => !isDraftEmpty(draft)).length,
+  );
 }
 
 export function updateDraft(

@@ -18,8 +18,8 @@ export interface Composer {
   recorder: VoiceRecorder;
   canSend: boolean;
   setBody: (body: string) => void;
-  attach: (kind: Attachment['kind']) => void;
-  send: () => void;
+  attachMedia: (kind: Attachment['kind']) => void;
+  sendDraft: () => void;
 }
 
 export function useComposer(list: PostListKey, onSent: (postId: string) => void): Composer {
@@ -43,7 +43,7 @@ export function useComposer(list: PostListKey, onSent: (postId: string) => void)
     return result === 'added' ? null : result;
   }
 
-  const { run: attach } = useAsyncAction(async (kind: Attachment['kind']) =>
+  const { run: attachMedia } = useAsyncAction(async (kind: Attachment['kind']) =>
     setRefusal(await requestAttachment(kind)),
   );
 
@@ -52,7 +52,7 @@ export function useComposer(list: PostListKey, onSent: (postId: string) => void)
     updateDraft(account, draft.id, change);
   }
 
-  function send(): void {
+  function sendDraft(): void {
     // The store is read, because a second tap can arrive before the emptied draft is rendered.
     const content = postContentSchema.safeParse(getDraft(account, draft.id)).data;
     if (content === undefined) return;
@@ -68,7 +68,7 @@ export function useComposer(list: PostListKey, onSent: (postId: string) => void)
     recorder,
     canSend: postContentSchema.safeParse(draft).success && recorder.startedAt === null,
     setBody: (body) => changeDraft({ body }),
-    attach,
-    send,
+    attachMedia,
+    sendDraft,
   };
 }

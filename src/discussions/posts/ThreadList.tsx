@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -25,6 +25,11 @@ export function ThreadList(): ReactNode {
       !blockedUserIds.has(authorId) && (!deleted || replyCount > 0),
   );
 
+  // The filter can remove a whole page, and an empty list never calls `onEndReached`.
+  useEffect(() => {
+    if (threads.length === 0) list.loadNextPage();
+  }, [list, threads.length]);
+
   const title = (
     <>
       <Text role="heading" variant="section">
@@ -37,7 +42,7 @@ export function ThreadList(): ReactNode {
       )}
     </>
   );
-  if (list.isLoaded && threads.length === 0) {
+  if (list.isLoaded && !list.hasNextPage && threads.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
         <OpenReportsBanner />

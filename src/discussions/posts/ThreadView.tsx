@@ -12,6 +12,7 @@ import { ScreenList } from '../../ui/ScreenList';
 import { StackHeader } from '../../ui/StackHeader';
 import { Text } from '../../ui/Text';
 import { useOpenCommunity } from '../communities/openCommunity';
+import { ClosedThreadDraft } from '../composer/ClosedThreadDraft';
 import { ReplyComposer } from '../composer/ReplyComposer';
 import { useOutboxEntry } from '../queue/outboxEntries';
 import { StaleDataBanner } from '../StaleDataBanner';
@@ -24,6 +25,7 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
   const { t } = useTranslation();
   const { logger } = useServices();
   const { community } = useOpenCommunity();
+  const listKey = { communityId: community.id, threadId: thread.id };
   const list = usePostList(thread.id, 'top');
   const { posts: replies } = list;
   const isOpen =
@@ -72,6 +74,7 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
             <RowGroup>
               <PostView post={thread} />
             </RowGroup>
+            {!isOpen && <ClosedThreadDraft list={listKey} />}
           </PostListHeader>
         }
         ListEmptyComponent={list.isLoaded ? emptyState : <LiveState status={list.status} />}
@@ -79,10 +82,7 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
         onEndReached={list.loadNextPage}
       />
       {isOpen && (
-        <ReplyComposer
-          list={{ communityId: community.id, threadId: thread.id }}
-          onSent={(postId) => (sentReplyId.current = postId)}
-        />
+        <ReplyComposer list={listKey} onSent={(postId) => (sentReplyId.current = postId)} />
       )}
     </Screen>
   );

@@ -13,6 +13,7 @@ import { getSortFields, type PostOrder } from './postOrder';
 export interface PostList {
   posts: Post[];
   isLoaded: boolean;
+  hasNextPage: boolean;
   isLoadingNextPage: boolean;
   status: LiveStatus;
   order: PostOrder;
@@ -58,6 +59,7 @@ export function usePostList(threadId: string | null, initialOrder: PostOrder): P
       nowMs,
     ),
     isLoaded: page !== undefined,
+    hasNextPage,
     isLoadingNextPage: isNextPageRequested && status.error === null,
     status,
     order,

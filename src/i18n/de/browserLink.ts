@@ -97,7 +97,7 @@ export const browserLink: typeof english = {
     not_paired: 'Dieser Browser ist nicht mehr gekoppelt.',
     inactive: 'Dein aktueller Tarif umfasst diesen Browser nicht.',
     unverified:
-      'An Browser, die mit einem anderen Handy gekoppelt wurden, kann dieses Handy nichts senden. Entkopple sie und kopple sie neu.',
+      'An Browser, die mit einem anderen Handy oder vor dem Abmelden gekoppelt wurden, kann dieses Handy nichts senden. Entkopple sie und kopple sie neu.',
     request_ended:
       'Die Anfrage wurde beantwortet, abgebrochen oder ist abgelaufen. Frag in der Erweiterung neu an.',
   },

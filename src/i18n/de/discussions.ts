@@ -173,6 +173,11 @@ export const discussions: typeof english = {
     uploadFailed: 'Hochladen fehlgeschlagen.',
     uploadWaiting: 'Wird hochgeladen, sobald du online bist. Dann kannst du senden.',
     fileMissing: 'Diese Datei ist nicht mehr auf deinem Handy. Entferne sie und häng sie neu an.',
+    closedThread: {
+      message: 'Hier sind keine Antworten mehr möglich',
+      detail: 'Dein Entwurf ist noch da, du kannst ihn kopieren.',
+      discard: 'Entwurf verwerfen',
+    },
     refusals: {
       noMediaStore: 'Fotos, Dateien und Sprachnachrichten gibt es in dieser Version nicht.',
       tooMany: 'Ein Beitrag darf höchstens {{maxCount}} Anhänge haben.',

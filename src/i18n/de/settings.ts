@@ -132,6 +132,8 @@ export const settings: typeof english = {
       'Kalender, Erinnerungen und Uni-Sitzungen werden von diesem Handy entfernt. Authenticator-Einträge bleiben.',
     unsynced_one: '{{count}} Änderung ist noch nicht synchronisiert und geht verloren.',
     unsynced_other: '{{count}} Änderungen sind noch nicht synchronisiert und gehen verloren.',
+    drafts_one: '{{count}} Beitragsentwurf ist noch nicht gesendet und geht verloren.',
+    drafts_other: '{{count}} Beitragsentwürfe sind noch nicht gesendet und gehen verloren.',
     localJobs_one:
       'Eine Anmeldung im lokalen Modus braucht dieses Handy und läuft nicht, solange du abgemeldet bist.',
     localJobs_other:

@@ -91,7 +91,7 @@ export const browserLink = {
     not_paired: 'That browser is no longer paired.',
     inactive: 'Your current plan doesn’t cover that browser.',
     unverified:
-      'This phone can’t send codes to a browser that was paired with another phone. Revoke it and pair it again.',
+      'This phone can’t send codes to a browser that was paired with another phone or before you signed out. Revoke it and pair it again.',
     request_ended:
       'The request was answered, cancelled or timed out. Ask again from the extension.',
   },

@@ -157,6 +157,11 @@ export const discussions = {
     uploadFailed: 'The upload failed.',
     uploadWaiting: 'It uploads when you’re online. Then you can send.',
     fileMissing: 'This file is no longer on your phone. Remove it and attach it again.',
+    closedThread: {
+      message: 'This thread takes no more replies',
+      detail: 'Your draft is still here, so you can copy it.',
+      discard: 'Discard draft',
+    },
     refusals: {
       noMediaStore: 'Photos, files and voice messages aren’t available in this version.',
       tooMany: 'A post can have up to {{maxCount}} attachments.',

@@ -133,6 +133,8 @@ export const settings = {
       'Your calendar, reminders and university sessions are removed from this phone. Authenticator entries stay.',
     unsynced_one: '{{count}} change hasn’t synced yet and will be lost.',
     unsynced_other: '{{count}} changes haven’t synced yet and will be lost.',
+    drafts_one: '{{count}} draft of a post hasn’t been sent and will be lost.',
+    drafts_other: '{{count}} drafts of posts haven’t been sent and will be lost.',
     localJobs_one:
       'A Local Mode registration needs this phone and won’t run while you’re signed out.',
     localJobs_other:
