@@ -1,4 +1,5 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@belfry/core/model/limits';
+import { hasMaxLength } from '@belfry/core/model/textLength';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -12,8 +13,8 @@ export function createAccountSchemas(t: TFunction): Record<FieldName, z.ZodType<
       .string()
       .trim()
       .min(1, t('account.errors.nameRequired'))
-      .max(
-        MAX_DISPLAY_NAME_LENGTH,
+      .refine(
+        hasMaxLength(MAX_DISPLAY_NAME_LENGTH),
         t('account.errors.nameTooLong', { max: MAX_DISPLAY_NAME_LENGTH }),
       ),
     email: z

@@ -124,6 +124,7 @@ describe('creating', () => {
     ['an unknown field', { role: 'moderator' }],
     ['no content', { body: ' ' }],
     ['4,001 characters', { body: 'a'.repeat(4001) }],
+    ['2,001 emoji, which are 4,002 UTF-16 code units', { body: '😀'.repeat(2001) }],
     ['five attachments', { attachments: Array(5).fill(createAttachmentRecord()) }],
   ])('denies a post with %s', (_name, properties) => assertFails(createPost(owner, properties)));
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { BYTES_PER_MEGABYTE } from './limits';
 import { documentIdSchema, epochMsSchema } from './primitives';
+import { hasMaxLength } from './textLength';
 
 // firestore.rules enforces the same limits.
 export const MAX_POST_LENGTH = 4000;
@@ -25,7 +26,7 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 /** What an author provides. A draft fails it while an attachment has no `url`. */
 export const postContentSchema = z
   .object({
-    body: z.string().trim().max(MAX_POST_LENGTH),
+    body: z.string().trim().refine(hasMaxLength(MAX_POST_LENGTH)),
     attachments: z.array(attachmentSchema).max(MAX_ATTACHMENT_COUNT),
   })
   .refine(({ body, attachments }) => body !== '' || attachments.length > 0);
