@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { EmailAuthProvider, type AuthCredential } from 'firebase/auth';
+import { EmailAuthProvider } from 'firebase/auth';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,15 @@ import { FormTextField } from '../ui/FormTextField';
 import { showToast } from '../ui/toast';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { createAccountSchemas } from './accountSchemas';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, type Reauthentication } from './deleteAccount';
 import { requestPasswordReset } from './signIn';
 import { useAuthAction } from './useAuthAction';
 
-async function deleteAndNotify(device: DeviceScope, credential: AuthCredential): Promise<void> {
-  await deleteAccount(device, credential);
+async function deleteAndNotify(
+  device: DeviceScope,
+  reauthentication: Reauthentication,
+): Promise<void> {
+  await deleteAccount(device, reauthentication);
   showToast(device.i18n.t('settings.deletion.done'));
 }
 
@@ -30,7 +33,7 @@ export function PasswordDeletionForm({ email }: { email: string }): ReactNode {
   });
   const deletion = useAuthAction(
     handleSubmit(({ password }) =>
-      deleteAndNotify(device, EmailAuthProvider.credential(email, password)),
+      deleteAndNotify(device, { credential: EmailAuthProvider.credential(email, password) }),
     ),
   );
   useEffect(() => {
@@ -72,7 +75,7 @@ export function PlatformDeletionForm(): ReactNode {
   const { provider, requestCredential } = device.services.platformSignIn;
   const deletion = useAuthAction(async () => {
     const result = await requestCredential();
-    if (result !== null) await deleteAndNotify(device, result.credential);
+    if (result !== null) await deleteAndNotify(device, result);
   });
   return (
     <>

@@ -5,10 +5,16 @@ import { doc } from 'firebase/firestore';
 
 import { runInBackground } from '../services/runInBackground';
 import type { AccountScope, DeviceScope } from '../services/scopes';
-import type { Services } from '../services/Services';
+import type { AppleAuthorization, Services } from '../services/Services';
 import { assertOnline, callFunction } from '../sync/callFunction';
 import { listenToDocument } from '../sync/listeners';
+import { revokeAppleSignIn } from './revokeAppleSignIn';
 import { signOut } from './session';
+
+export interface Reauthentication {
+  credential: AuthCredential;
+  appleAuthorization?: AppleAuthorization;
+}
 
 async function getAuthUser({ firebase: { auth } }: Services): Promise<User> {
   await auth.authStateReady();
@@ -26,11 +32,17 @@ export async function getSignInMethod(services: Services): Promise<'platform' | 
 
 export async function deleteAccount(
   device: DeviceScope,
-  credential: AuthCredential,
+  { credential, appleAuthorization }: Reauthentication,
 ): Promise<void> {
   const { services } = device;
   assertOnline(services);
-  await reauthenticateWithCredential(await getAuthUser(services), credential);
+  const { user } = await reauthenticateWithCredential(await getAuthUser(services), credential);
+  if (appleAuthorization !== undefined) {
+    // The revocation needs the account, and its failure must not prevent the deletion.
+    await revokeAppleSignIn(services.firebase.auth.config, user, appleAuthorization).catch(
+      (error: unknown) => services.logger.logError('Revoking Sign in with Apple failed', error),
+    );
+  }
   const response = await callFunction(services, deleteAccountContract, null);
   if (!response.ok) throw new Error(`deleteAccount was refused: ${response.refusal}`);
   await signOut(device);
