@@ -27,12 +27,12 @@ export async function requestCode(popup: Page): Promise<void> {
 
 /** Chromium with one tab and the built extension, whose permissions are those of a release. */
 export class ExtensionBrowser {
-  private popup: Page | null = null;
+  popup: Page | null = null;
 
   private constructor(
     readonly page: Page,
     private readonly session: CDPSession,
-    private readonly extension: { id: string; directory: string },
+    readonly extension: { id: string; directory: string },
   ) {}
 
   static async launch(

@@ -81,32 +81,6 @@ describe('filling', () => {
     expect(await page.frameLocator('iframe').locator('input').last().inputValue()).toBe('048213');
   });
 
-  it('fills a field in a shadow root', async () => {
-    const page = await openPage('/shadow');
-
-    await relayCode('71512992');
-
-    expect(await page.locator('input').inputValue()).toBe('71512992');
-  });
-
-  it('fills the focused field when none is labelled as a code field', async () => {
-    const field = (await openPage('/unlabelled')).locator('[name=second]');
-    await field.focus();
-
-    await relayCode('048213');
-
-    expect(await field.inputValue()).toBe('048213');
-  });
-
-  it('appends the code to a typed password', async () => {
-    const field = (await openPage('/password')).locator('input');
-    await field.fill('password');
-
-    await relayCode('048213');
-
-    expect(await field.inputValue()).toBe('password048213');
-  });
-
   it('fills after the popup has closed', async () => {
     const page = await openPage('/plain');
     await startRequest();
@@ -118,20 +92,52 @@ describe('filling', () => {
   });
 });
 
-describe('offering Copy', () => {
-  afterEach(async () => {
-    const popup = await browser.openPopup();
-    await popup.getByRole('button', { name: 'Done' }).click();
-    await waitForState(popup, 'ready');
+describe('selecting the field', () => {
+  async function runPageScript(code) {
+    await browser.page.addScriptTag({ path: `${browser.extension.directory}/page.js` });
+    await browser.page.evaluate((value) => window.belfryFillCode(value), code);
+  }
+
+  it('fills a field in a shadow root', async () => {
+    const field = (await openPage('/shadow')).locator('input');
+
+    await runPageScript('71512992');
+
+    expect(await field.inputValue()).toBe('71512992');
+  });
+
+  it('fills the focused field when none is labelled as a code field', async () => {
+    const field = (await openPage('/unlabelled')).locator('[name=second]');
+    await field.focus();
+
+    await runPageScript('048213');
+
+    expect(await field.inputValue()).toBe('048213');
+  });
+
+  it('appends the code to a typed password', async () => {
+    const field = (await openPage('/password')).locator('input');
+    await field.fill('password');
+
+    await runPageScript('048213');
+
+    expect(await field.inputValue()).toBe('password048213');
   });
 
   it('leaves a postal code field empty', async () => {
     const field = (await openPage('/address')).locator('input');
     await field.focus();
 
-    await relayCode('048213', 'code');
+    await runPageScript('048213');
 
     expect(await field.inputValue()).toBe('');
+  });
+});
+
+describe('offering Copy', () => {
+  afterEach(async () => {
+    await browser.popup.getByRole('button', { name: 'Done' }).click();
+    await waitForState(browser.popup, 'ready');
   });
 
   it('fills no frame of another origin', async () => {

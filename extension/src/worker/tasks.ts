@@ -13,12 +13,12 @@ import { fillTab } from './fillTab';
 const PAIRING_POLL_INTERVAL_MS = SECOND_MS;
 const PLATFORM_NAMES: Record<string, string> = { win: 'Windows', mac: 'macOS', cros: 'ChromeOS' };
 
-export interface TaskContext {
+interface TaskContext {
   signal: AbortSignal;
   setState: (state: LinkState) => void;
 }
 
-/** Talks to the relay, and resolves with the state in which it ends. */
+/** Calls the relay, and resolves with the state in which it ends. */
 export type Task = (context: TaskContext) => Promise<LinkState>;
 
 function toRefusalState({ status }: RelayResponse): LinkState {
