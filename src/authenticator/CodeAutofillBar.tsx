@@ -31,14 +31,14 @@ function AutofillControls(target: AutofillTarget): ReactNode {
         variant={linkedEntry ? 'primary' : 'tonal'}
         isCompact
         style={styles.button}
-        onPress={() => autofill.start(linkedEntry)}
+        onPress={() => autofill.startAutofill(linkedEntry)}
       />
       {linkedEntry && (
         <IconButton
           icon="list-outline"
           variant="outlined"
           label={t('authenticator.autofill.chooseOther')}
-          onPress={() => autofill.start(null)}
+          onPress={() => autofill.startAutofill(null)}
         />
       )}
       {pickerVault && (

@@ -23,7 +23,7 @@ interface CodeAutofill {
   /** Null while the picker is closed. */
   pickerVault: UnlockedVault | null;
   /** Runs the lock check, then fills the code of `entry`, or opens the picker if it is null. */
-  start: (entry: AuthEntry | null) => void;
+  startAutofill: (entry: AuthEntry | null) => void;
   pickEntry: (entry: AuthEntry, code: string) => void;
   closePicker: () => void;
 }
@@ -47,7 +47,7 @@ export function useCodeAutofill({ host, onFill }: AutofillTarget): CodeAutofill 
   }, []);
   useEffect(() => (isPickerOpen ? vault.retain() : undefined), [vault, isPickerOpen]);
 
-  const start = useAsyncAction(async (entry: AuthEntry | null) => {
+  const autofill = useAsyncAction(async (entry: AuthEntry | null) => {
     const releaseVault = vault.retain();
     const state = await vault.unlock();
     releaseVault();
@@ -77,7 +77,7 @@ export function useCodeAutofill({ host, onFill }: AutofillTarget): CodeAutofill 
     mode: canFill ? 'fill' : 'copy',
     linkedEntry: canFill && linkedEntries.length === 1 ? (linkedEntries[0] ?? null) : null,
     pickerVault: isPickerOpen && vaultState.status === 'unlocked' ? vaultState : null,
-    start: start.run,
+    startAutofill: autofill.run,
     pickEntry: pick.run,
     closePicker: () => setIsPickerOpen(false),
   };

@@ -10,8 +10,8 @@ import { useAsyncAction } from '../ui/useAsyncAction';
 import { declineRequest, sendCode } from './browserCommands';
 
 interface RequestReply {
-  approve: (request: CodeRequest, entry: AuthEntry, code: string) => void;
-  decline: (request: CodeRequest) => void;
+  sendApproval: (request: CodeRequest, entry: AuthEntry, code: string) => void;
+  sendRefusal: (request: CodeRequest) => void;
   isSending: boolean;
 }
 
@@ -25,7 +25,7 @@ export function useRequestReply(): RequestReply {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const approve = useAsyncAction(async (request: CodeRequest, entry: AuthEntry, code: string) => {
+  const approval = useAsyncAction(async (request: CodeRequest, entry: AuthEntry, code: string) => {
     const { id: requestId, browserId, browserName, origin } = request;
     const payload = { code, entryName: getEntryFullName(t, entry), origin };
     const response = await sendCode(account, { browserId, requestId }, payload);
@@ -35,14 +35,14 @@ export function useRequestReply(): RequestReply {
     await linkHost(account.device, entry, getOriginHost(origin));
   });
 
-  const decline = useAsyncAction(async (request: CodeRequest) => {
+  const refusal = useAsyncAction(async (request: CodeRequest) => {
     await declineRequest(account, request);
     closeScreen();
   });
 
   return {
-    approve: approve.run,
-    decline: decline.run,
-    isSending: approve.isRunning || decline.isRunning,
+    sendApproval: approval.run,
+    sendRefusal: refusal.run,
+    isSending: approval.isRunning || refusal.isRunning,
   };
 }

@@ -38,7 +38,7 @@ export function CodeRequestScreen({ route }: ScreenProps<'CodeRequest'>): ReactN
               label={t(`browserLink.request.${reply.isSending ? 'sending' : 'decline'}`)}
               variant="secondary"
               isLoading={reply.isSending}
-              onPress={() => reply.decline(request)}
+              onPress={() => reply.sendRefusal(request)}
             />
           }
         >
@@ -46,7 +46,7 @@ export function CodeRequestScreen({ route }: ScreenProps<'CodeRequest'>): ReactN
           <EntryPicker
             vault={vault}
             host={getOriginHost(request.origin)}
-            onPick={(entry, code) => reply.approve(request, entry, code)}
+            onPick={(entry, code) => reply.sendApproval(request, entry, code)}
           />
         </ScrollScreen>
       )}

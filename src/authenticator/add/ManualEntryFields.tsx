@@ -48,7 +48,7 @@ function AdvancedFields({ control }: FieldsProps): ReactNode {
 export function ManualEntryFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
   const { dirtyFields } = useFormState({ control });
-  const [showsAdvanced, setShowsAdvanced] = useState(
+  const [isExpanded, setIsExpanded] = useState(
     Boolean(dirtyFields.algorithm || dirtyFields.digits || dirtyFields.periodSec),
   );
   const nameFieldProps = getNameFieldProps(t);
@@ -67,7 +67,7 @@ export function ManualEntryFields({ control }: FieldsProps): ReactNode {
         autoCorrect={false}
         autoComplete="off"
       />
-      {showsAdvanced ? (
+      {isExpanded ? (
         <AdvancedFields control={control} />
       ) : (
         <Button
@@ -75,7 +75,7 @@ export function ManualEntryFields({ control }: FieldsProps): ReactNode {
           icon="options-outline"
           variant="text"
           isCompact
-          onPress={() => setShowsAdvanced(true)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
     </>

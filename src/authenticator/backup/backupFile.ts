@@ -16,7 +16,7 @@ const SCRYPT_PARAMETERS = { N: 2 ** 15, r: 8, p: 1, dkLen: nacl.secretbox.keyLen
 const TIME_SLICE_MS = 40;
 
 const backupEntrySchema = otpEntryInputSchema.extend({ linkedHosts: z.array(z.string()) });
-export type BackupEntry = z.infer<typeof backupEntrySchema>;
+type BackupEntry = z.infer<typeof backupEntrySchema>;
 
 const bytesSchema = z.string().transform((text) => base64.decode(text));
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int() });
@@ -27,7 +27,7 @@ const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-export type BackupFileError = 'not-a-backup' | 'damaged' | 'newer-version';
+type BackupFileError = 'not-a-backup' | 'damaged' | 'newer-version';
 export type BackupFileResult = { ok: true; backup: Backup } | { ok: false; error: BackupFileError };
 
 /** Receives the completed part of the key derivation, from 0 to 1. */

@@ -23,7 +23,7 @@ export interface UnlockedVault {
 export type LockedStatus =
   'locked' | 'unlocking' | 'cancelled' | 'failed' | 'unavailable' | 'key-missing';
 
-export type VaultState = UnlockedVault | { status: LockedStatus };
+type VaultState = UnlockedVault | { status: LockedStatus };
 
 /** Holds the key of the secrets in memory, from the device lock check until it locks again. */
 class Vault {

@@ -21,7 +21,7 @@ export type AuthEntry = z.infer<typeof authEntrySchema>;
 export type NewEntry = OtpEntryInput & Partial<Pick<AuthEntry, 'linkedHosts'>>;
 
 /** Each entry is its own stored value, so that a damaged one affects no other. */
-export const getEntryStore = memoizeByScope((device: DeviceScope) =>
+const getEntryStore = memoizeByScope((device: DeviceScope) =>
   createRecordStore(device.storage, {
     name: 'authEntries',
     schema: authEntrySchema,
