@@ -15,6 +15,6 @@ export function createDevServices(
     platformSignIn: createFakePlatformSignIn(),
     push: createFirestorePushReceiver(firebase.firestore, phoneServices.logger),
     billing: createFakeBilling(),
-    mediaStore: createFakeMediaStore(),
+    mediaStore: createFakeMediaStore(firebase.auth),
   };
 }

@@ -3,6 +3,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { nodeTransport } from '../../functions/src/portal/nodeTransport';
 import { createServerServices, type ServerServices } from '../../functions/src/ServerServices';
 import { PROJECT_ID, readInheritedEnvironment } from '../environment';
+import { fakeServerMediaStore } from '../fakes/discussions/fakeServerMediaStore';
 import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
 import { restrictToHost } from '../restrictToHost';
 
@@ -15,5 +16,6 @@ export function createDevServerServices(): ServerServices {
   return createServerServices(app, {
     transport: restrictToHost(nodeTransport, host),
     receiptVerifier: fakeReceiptVerifier,
+    mediaStore: fakeServerMediaStore,
   });
 }

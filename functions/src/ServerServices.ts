@@ -6,6 +6,7 @@ import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import type { ReceiptVerifier } from './billing/ReceiptVerifier';
+import type { ServerMediaStore } from './discussions/ServerMediaStore';
 import { createFirestorePush } from './push/createFirestorePush';
 
 export interface ServerServices {
@@ -16,11 +17,13 @@ export interface ServerServices {
   transport: PortalTransport;
   /** Null without a store adapter: the server then accepts no receipt. */
   receiptVerifier: ReceiptVerifier | null;
+  /** Null without a storage adapter. */
+  mediaStore: ServerMediaStore | null;
 }
 
 export function createServerServices(
   app: App,
-  adapters: Pick<ServerServices, 'transport' | 'receiptVerifier'>,
+  adapters: Pick<ServerServices, 'transport' | 'receiptVerifier' | 'mediaStore'>,
 ): ServerServices {
   const firestore = getFirestore(app);
   return {

@@ -5,5 +5,9 @@ import { nodeTransport } from './portal/nodeTransport';
 import { createServerServices } from './ServerServices';
 
 export = createFunctions(
-  createServerServices(initializeApp(), { transport: nodeTransport, receiptVerifier: null }),
+  createServerServices(initializeApp(), {
+    transport: nodeTransport,
+    receiptVerifier: null,
+    mediaStore: null,
+  }),
 );

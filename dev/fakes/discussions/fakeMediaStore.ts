@@ -1,6 +1,8 @@
+import type { Auth } from 'firebase/auth';
+
 import type { MediaStore } from '../../../src/services/discussions';
 import { generateId } from '../../../src/storage/generateId';
-import { getMediaOrigin } from './sampleFiles';
+import { getMediaOrigin, getUploadDirectory } from './sampleFiles';
 
 interface Upload {
   content: Blob;
@@ -28,10 +30,12 @@ function sendRequest(method: string, url: string, upload?: Upload): Promise<Blob
 }
 
 /** The client of `startMediaServer`, so that every phone and preview sees the same files. */
-export function createFakeMediaStore(): MediaStore {
+export function createFakeMediaStore(auth: Auth): MediaStore {
   return {
     upload: async ({ uri, name, mime, bytes }, onProgress) => {
-      const url = `${getMediaOrigin()}/files/${generateId()}/${encodeURIComponent(name)}`;
+      if (auth.currentUser === null) throw new Error('auth.currentUser is null');
+      const directoryUrl = getMediaOrigin() + getUploadDirectory(auth.currentUser.uid);
+      const url = `${directoryUrl}${generateId()}/${encodeURIComponent(name)}`;
       await sendRequest('PUT', url, { content: await sendRequest('GET', uri), mime, onProgress });
       return { url, bytes, mime };
     },

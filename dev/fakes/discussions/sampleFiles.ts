@@ -15,6 +15,10 @@ export function getMediaOrigin(): string {
   return getOrigin(readInheritedEnvironment(), 'media');
 }
 
+export function getUploadDirectory(ownerId: string): string {
+  return `/files/${ownerId}/`;
+}
+
 export function getSampleFile(kind: SampleKind): PickedFile {
   return { ...SAMPLE_FILES[kind], uri: `${getMediaOrigin()}/samples/${SAMPLE_FILES[kind].name}` };
 }

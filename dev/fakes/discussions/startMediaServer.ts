@@ -37,7 +37,7 @@ function sendFile({ mime, content }: StoredFile, response: ServerResponse): void
   response.end(part);
 }
 
-/** Keeps files in memory by path, with `PUT`, `GET` and `DELETE`. */
+/** Keeps files in memory by path, with `PUT`, `GET` and `DELETE`, which also takes a directory. */
 export function startMediaServer(environment: DevEnvironment): Promise<RunningServer> {
   const files = new Map(createSampleEntries());
 
@@ -52,7 +52,7 @@ export function startMediaServer(environment: DevEnvironment): Promise<RunningSe
       if (files.has(FAILURE_PATH)) response.statusCode = 503;
       else files.set(path, { mime: headers['content-type'] ?? '', content });
     } else if (method === 'DELETE') {
-      files.delete(path);
+      for (const filePath of files.keys()) if (filePath.startsWith(path)) files.delete(filePath);
     }
     response.end();
   }

@@ -32,6 +32,7 @@ async function captureReply(preview: Preview): Promise<void> {
     t('discussions.attachments.kinds.image'),
   );
   await preview.waitForText(t('discussions.composer.uploadFailed'));
+  await fetch(`${getMediaOrigin()}/failure`, { method: 'DELETE' });
   await preview.enterText(t('discussions.composer.reply'), 'Here is a sharper photo.');
   await preview.page.evaluate(() => (window.belfry.voiceAudio.isMicrophoneGranted = false));
   await selectMenuItem(
@@ -40,6 +41,15 @@ async function captureReply(preview: Preview): Promise<void> {
     t('discussions.attachments.kinds.voice'),
   );
   await preview.capture('discussionsComposer-problems');
+}
+
+async function captureClosedThread(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await selectMenuItem(preview, t('discussions.post.ownMenu'), t('common.delete'));
+  await preview.capture('discussionsComposer-delete');
+  await preview.pressButton(t('common.delete'));
+  await preview.waitForText(t('discussions.post.unavailable.title'));
+  await preview.capture('discussionsComposer-closed-thread');
 }
 
 export async function runScenario(preview: Preview): Promise<void> {
@@ -56,4 +66,5 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.pressButton(t('common.save'));
   await preview.pressButton(t('discussions.threads.replyButton', { count: 0 }));
   await captureReply(preview);
+  await captureClosedThread(preview);
 }

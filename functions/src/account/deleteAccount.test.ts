@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { NEW_POST_FIELDS } from '@belfry/core/model/post';
 import { HOUR_MS, MINUTE_MS } from '@belfry/core/time/durations';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createJobRecord } from '../../../test/support/jobRecords';
 import { createStudent, readDocument, serverServices } from '../../../test/support/server';
@@ -139,6 +139,15 @@ it('keeps a classmate’s reply in its thread', async () => {
 
   expect(await readDocument(`posts/${id}`)).toMatchObject({ deleted: true, hidden: false });
   expect(await readDocument(`posts/${replyId}`)).toMatchObject({ body: 'Text', hidden: false });
+});
+
+it('removes the uploaded files', async () => {
+  const { userId } = await createStudent();
+  const mediaStore = { removeAllFiles: vi.fn() };
+
+  await deleteAccount({ ...serverServices, mediaStore }, userId);
+
+  expect(mediaStore.removeAllFiles).toHaveBeenCalledWith(userId);
 });
 
 it('removes more documents than one batch holds', async () => {

@@ -12,7 +12,7 @@ const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 /** Holds one document, whose id is the user id, for each unfinished deletion. */
 const DELETIONS_COLLECTION = 'accountDeletions';
 
-type DeletionServices = Pick<ServerServices, 'auth' | 'firestore' | 'clock'>;
+type DeletionServices = Pick<ServerServices, 'auth' | 'firestore' | 'clock' | 'mediaStore'>;
 
 function ignoreMissingUser(error: unknown): void {
   if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;

@@ -50,7 +50,7 @@ export async function deleteJobs(firestore: Firestore, userId: string): Promise<
 
 /** Idempotent. The hashes of redeemed transactions stay, so that no credit is granted again. */
 export async function deleteUserData(
-  services: Pick<ServerServices, 'firestore' | 'clock'>,
+  services: Pick<ServerServices, 'firestore' | 'clock' | 'mediaStore'>,
   userId: string,
 ): Promise<void> {
   const { firestore } = services;
@@ -62,4 +62,5 @@ export async function deleteUserData(
   );
   await deleteDiscussionData(services, userId);
   await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
+  await services.mediaStore?.removeAllFiles(userId);
 }

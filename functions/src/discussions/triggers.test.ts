@@ -1,6 +1,7 @@
 import { DELETED_POST_FIELDS } from '@belfry/core/model/post';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
+import { createAttachmentRecord } from '../../../test/support/discussionsRecords';
 import {
   createListedInstitution,
   createMember,
@@ -104,6 +105,18 @@ describe('deletion', () => {
     await deletePost(reply);
 
     await expectPost(thread).toMatchObject({ replyCount: 0 });
+  });
+
+  it('removes the attached files as their author', async () => {
+    const post = await writePost(communityId, { attachments: [createAttachmentRecord()] });
+    const mediaStore = { removeFile: vi.fn() };
+
+    await handlePostWrite({ ...serverServices, mediaStore }, post, {
+      ...post,
+      ...DELETED_POST_FIELDS,
+    });
+
+    expect(mediaStore.removeFile.mock.calls).toEqual([['classmate', 'http://127.0.0.1/notes.pdf']]);
   });
 
   it('keeps a deleted thread that has a reply, without its author', async () => {

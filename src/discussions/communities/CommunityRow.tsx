@@ -23,7 +23,7 @@ function CommunityTile({ community }: { community: CommunitySummary }): ReactNod
 function JoinButton({ community }: { community: CommunitySummary }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { join, isJoining } = useJoinCommunity(community.id);
+  const { joinCommunity, isJoining } = useJoinCommunity(community.id);
   if (isJoining) return <ActivityIndicator color={colors.primary} />;
   return (
     <PillButton
@@ -31,7 +31,7 @@ function JoinButton({ community }: { community: CommunitySummary }): ReactNode {
       icon="add"
       label={t('discussions.communities.join')}
       aria-label={t('discussions.communities.joinLabel', { title: community.title })}
-      onPress={join}
+      onPress={joinCommunity}
     />
   );
 }

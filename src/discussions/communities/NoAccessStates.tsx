@@ -10,7 +10,7 @@ import { useLeaveCommunity } from './useLeaveCommunity';
 
 export function NonMemberState({ communityId }: { communityId: string }): ReactNode {
   const { t } = useTranslation();
-  const { join, isJoining } = useJoinCommunity(communityId);
+  const { joinCommunity, isJoining } = useJoinCommunity(communityId);
   const community = useEligibleCommunities().find(({ id }) => id === communityId);
   if (isJoining) return <SkeletonRows />;
   return (
@@ -22,7 +22,7 @@ export function NonMemberState({ communityId }: { communityId: string }): ReactN
           ? t('discussions.access.joinMessage', { title: community.title })
           : t('discussions.access.notEligible')
       }
-      action={community && { label: t('discussions.communities.join'), onPress: join }}
+      action={community && { label: t('discussions.communities.join'), onPress: joinCommunity }}
     />
   );
 }

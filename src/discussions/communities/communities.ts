@@ -39,14 +39,17 @@ export function useCommunity(communityId: string): Community | null | undefined 
   return values && (values[0] ?? null);
 }
 
-export function useJoinCommunity(communityId: string): { join: () => void; isJoining: boolean } {
+export function useJoinCommunity(communityId: string): {
+  joinCommunity: () => void;
+  isJoining: boolean;
+} {
   const { t } = useTranslation();
   const { services } = useAccount();
   const { run, isRunning } = useAsyncAction(async () => {
     const { ok } = await callFunction(services, joinCommunityContract, { communityId });
     if (!ok) showToast(t('discussions.communities.joinRefused'));
   });
-  return { join: () => run(), isJoining: isRunning };
+  return { joinCommunity: () => run(), isJoining: isRunning };
 }
 
 /** Universities first, then by title. */

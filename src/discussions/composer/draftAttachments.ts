@@ -7,17 +7,21 @@ import type { PickedFile } from '../../services/device';
 import { runInBackground } from '../../services/runInBackground';
 import { memoizeByScope, useAccount, type AccountScope } from '../../services/scopes';
 import { generateId } from '../../storage/generateId';
-import { removeUpload } from '../attachments/removeUpload';
 import { getDraft, listDrafts, updateDraft, type Draft, type DraftAttachment } from './drafts';
 
 /** `missing`: the system removed the local file before it was uploaded. */
-export type UploadStatus =
+type UploadStatus =
   { state: 'uploading'; fraction: number } | { state: 'uploaded' | 'failed' | 'missing' };
 
 /** The progress of the running uploads, by attachment id. */
 const getProgressStore = memoizeByScope((_account: AccountScope) =>
   createStore<Record<string, number | undefined>>(() => ({})),
 );
+
+/** Nothing refers to the file any more, so a failure is only logged. */
+function removeUpload({ services: { mediaStore, logger } }: AccountScope, url: string): void {
+  if (mediaStore !== null) runInBackground(logger, 'Removing an upload', mediaStore.remove(url));
+}
 
 async function uploadAttachment(
   account: AccountScope,
@@ -36,8 +40,7 @@ async function uploadAttachment(
     const upload = await mediaStore.upload(attachment, setProgress);
     const { attachments } = getDraft(account, draftId);
     // The student can remove the attachment during the upload.
-    if (!attachments.some(({ id }) => id === attachment.id))
-      removeUpload(account.services, upload.url);
+    if (!attachments.some(({ id }) => id === attachment.id)) removeUpload(account, upload.url);
     updateDraft(account, draftId, {
       attachments: attachments.map((other) =>
         other.id === attachment.id ? { ...other, ...upload } : other,
@@ -84,7 +87,7 @@ export function removeAttachment(
     ({ id }) => id !== attachment.id,
   );
   updateDraft(account, draftId, { attachments });
-  if (attachment.url !== null) removeUpload(account.services, attachment.url);
+  if (attachment.url !== null) removeUpload(account, attachment.url);
   account.services.attachmentFiles.removeLocalFile(attachment.uri);
 }
 

@@ -22,7 +22,7 @@ interface PostDialogProps {
 export function DeletePostDialog({ post, onDismiss }: PostDialogProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const deletion = useAsyncAction(() => deletePost(account, post).then(onDismiss));
+  const deletion = useAsyncAction(() => deletePost(account, post.id).then(onDismiss));
   return (
     <ConfirmDialog
       isVisible

@@ -9,7 +9,6 @@ import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
 
 import type { AccountScope } from '../../services/scopes';
 import { assertOnline } from '../../sync/callFunction';
-import { removeUpload } from '../attachments/removeUpload';
 import { createOnce } from '../queue/outboxEntries';
 import { getBlockedUsersSource, getPostReference, getResponseReference } from '../sources';
 
@@ -18,10 +17,9 @@ export async function editPost(account: AccountScope, postId: string, body: stri
   await updateDoc(getPostReference(account, postId), { body, edited: true });
 }
 
-export async function deletePost(account: AccountScope, post: Post): Promise<void> {
+export async function deletePost(account: AccountScope, postId: string): Promise<void> {
   assertOnline(account.services);
-  await updateDoc(getPostReference(account, post.id), DELETED_POST_FIELDS);
-  for (const { url } of post.attachments) removeUpload(account.services, url);
+  await updateDoc(getPostReference(account, postId), DELETED_POST_FIELDS);
 }
 
 export async function reportPost(
