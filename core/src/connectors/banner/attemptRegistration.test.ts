@@ -146,6 +146,7 @@ describe('after the opening', () => {
     ['123456', 'registered'],
     [' 123456 ', 'registered'],
     ['654321', 'not_eligible'],
+    [null, 'input_required'],
   ])('reports an attempt with the PIN "%s" as %s', async ([pin, reason], { banner, context }) => {
     banner.getStudent(USERNAME).pin = '123456';
 

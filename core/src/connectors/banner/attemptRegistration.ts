@@ -1,3 +1,4 @@
+import { classifyAttemptError } from '../attemptErrors';
 import type { PortalContext } from '../portalContext';
 import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnector';
 import { getCampusLocale } from './campusTime';
@@ -7,7 +8,6 @@ import {
   createOutcome,
   findStagingRefusal,
   findTermRefusal,
-  getErrorOutcome,
   getSubmissionOutcome,
 } from './outcomes';
 import { parseSummaryModels } from './parsePage';
@@ -106,10 +106,7 @@ async function stageBatch(
   return models;
 }
 
-/**
- * Returns no rows when the effect is unknown. Only a demand to sign in or to solve a CAPTCHA shows
- * that Banner did not process the request.
- */
+/** Returns no rows when the effect is unknown. */
 async function submitBatch(
   context: PortalContext,
   models: RegistrationModel[],
@@ -119,8 +116,7 @@ async function submitBatch(
     // An HTML body can be an error page that follows a registration, so it is no proof of expiry.
     return tryParseJson(body, submissionResultSchema)?.data.update ?? [];
   } catch (error) {
-    const { reason } = getErrorOutcome(error);
-    if (reason === 'session_expired' || reason === 'captcha') throw error;
+    if (classifyAttemptError(error, { isBindingSent: true }) !== 'ambiguous') throw error;
     return [];
   }
 }
@@ -128,7 +124,11 @@ async function submitBatch(
 async function registerBatch(context: PortalContext, batch: Batch): Promise<void> {
   if (context.sessionValues.synchronizerToken === undefined) await verifySession(context);
   const access = await openTerm(context, batch.term, batch.pin);
-  const refusal = findTermRefusal(access, getCampusLocale(context), context.clock.getNowMs());
+  const refusal = findTermRefusal(access, {
+    locale: getCampusLocale(context),
+    nowMs: context.clock.getNowMs(),
+    hasPin: batch.pin !== null,
+  });
   if (refusal) return setRemainingOutcomes(batch, () => refusal);
 
   const html = await fetchRegistrationPage(context);
@@ -158,7 +158,7 @@ export async function attemptRegistration(
     try {
       await registerBatch(context, batch);
     } catch (error) {
-      const outcome = getErrorOutcome(error);
+      const outcome = createOutcome(classifyAttemptError(error, { isBindingSent: false }));
       setRemainingOutcomes(batch, () => outcome);
     }
   }

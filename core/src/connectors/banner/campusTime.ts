@@ -1,5 +1,4 @@
 import type { TimeRange } from '../../model/primitives';
-import { PortalError } from '../../portal/PortalError';
 import { HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { toEpochMs } from '../../time/wallTime';
 import type { PortalContext } from '../portalContext';
@@ -17,27 +16,28 @@ export function getCampusLocale({ timeZone, sessionValues }: PortalContext): Cam
   return { timeZone, dateFormat: sessionValues.dateFormat ?? DEFAULT_DATE_FORMAT };
 }
 
-/** Returns the wall time of the date's midnight. */
-export function parseDate(text: string, dateFormat: string): number {
+/** Returns the wall time of the date's midnight, or null when `text` does not match `dateFormat`. */
+export function parseDate(text: string, dateFormat: string): number | null {
   const symbols = dateFormat.match(/y+|M+|d+/g) ?? [];
   const values = text.split(/\D+/).map(Number);
   const getValue = (letter: string): number =>
     values[symbols.findIndex((symbol) => symbol.startsWith(letter))] ?? NaN;
   const date = new Date(Date.UTC(getValue('y'), getValue('M') - 1, getValue('d')));
-  if (date.getUTCFullYear() !== getValue('y') || date.getUTCMonth() !== getValue('M') - 1) {
-    throw new PortalError('unrecognized', `Date must match dateFormat ${dateFormat}, got ${text}`);
-  }
-  return date.getTime();
+  const isValid =
+    date.getUTCFullYear() === getValue('y') && date.getUTCMonth() === getValue('M') - 1;
+  return isValid ? date.getTime() : null;
 }
 
-function parseInstant(match: RegExpMatchArray, { dateFormat, timeZone }: CampusLocale): number {
+function parseInstant(
+  match: RegExpMatchArray,
+  { dateFormat, timeZone }: CampusLocale,
+): number | null {
   const [, date = '', hourText, minuteText, meridiem] = match;
+  const dayMs = parseDate(date, dateFormat);
+  if (dayMs === null) return null;
   const meridiemHours = meridiem?.toUpperCase() === 'P' ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + meridiemHours : Number(hourText);
-  return toEpochMs(
-    parseDate(date, dateFormat) + hour * HOUR_MS + Number(minuteText) * MINUTE_MS,
-    timeZone,
-  );
+  return toEpochMs(dayMs + hour * HOUR_MS + Number(minuteText) * MINUTE_MS, timeZone);
 }
 
 /**
@@ -51,9 +51,11 @@ export function findTimeTicket(
 ): TimeRange | null {
   const tickets = lines
     .flatMap((line) => {
-      const [start, end] = line.matchAll(DATE_TIME_PATTERN);
-      return start && end
-        ? [{ startsAt: parseInstant(start, locale), endsAt: parseInstant(end, locale) }]
+      const [startsAt, endsAt] = [...line.matchAll(DATE_TIME_PATTERN)].map((match) =>
+        parseInstant(match, locale),
+      );
+      return typeof startsAt === 'number' && typeof endsAt === 'number'
+        ? [{ startsAt, endsAt }]
         : [];
     })
     .sort((first, second) => first.startsAt - second.startsAt);

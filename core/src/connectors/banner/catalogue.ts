@@ -43,12 +43,15 @@ export function fetchSubjects(catalogue: PortalContext, term: string): Promise<C
   return fetchCodeList(catalogue, 'classSearch/get_subject', { term });
 }
 
-/** Installations ignore some filters, so the caller checks the sections again. */
+/**
+ * Null when the session has lost `term`, which is no proof that nothing matches. Installations ignore
+ * some filters, so the caller checks the sections again.
+ */
 export async function fetchSections(
   catalogue: PortalContext,
   term: string,
   filters: Fields,
-): Promise<Section[]> {
+): Promise<Section[] | null> {
   await postForm(catalogue, { path: 'term/search', query: { mode: 'search' } }, { term });
   // Without the reset, Banner repeats the session's previous result.
   await postForm(catalogue, { path: 'classSearch/resetDataForm' }, {});
@@ -67,8 +70,9 @@ export async function fetchSections(
       { path: 'searchResults/searchResults', query },
       searchResultsSchema,
     );
-    sections.push(...(page.data ?? []));
-    if (!page.data?.length || sections.length >= page.totalCount) {
+    if (page.data === null) return null;
+    sections.push(...page.data);
+    if (page.data.length === 0 || sections.length >= page.totalCount) {
       return sections.filter((section) => section.term === term);
     }
   }

@@ -27,6 +27,12 @@ function listMeetingDays(meeting: MeetingTime, dateFormat: string): number[] {
   if (startDate === null || endDate === null) return [];
   const firstDayMs = parseDate(startDate, dateFormat);
   const lastDayMs = parseDate(endDate, dateFormat);
+  if (firstDayMs === null || lastDayMs === null) {
+    throw new PortalError(
+      'unrecognized',
+      `Dates must match dateFormat ${dateFormat}, got ${startDate} and ${endDate}`,
+    );
+  }
   if (firstDayMs === lastDayMs) return [firstDayMs];
   if (lastDayMs - firstDayMs > MAX_MEETING_DAY_COUNT * DAY_MS) {
     throw new PortalError(

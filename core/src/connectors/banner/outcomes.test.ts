@@ -44,8 +44,12 @@ it.each([
     studentEligFailures: ['Time tickets prevent registration at this time.'],
   },
   { studentEligValid: false, studentEligFailures: ['No tiene turno de inscripción.'] },
+  {
+    studentEligValid: false,
+    studentEligFailures: ['You can register from 11/16/2026 08:30 AM to 03/22/2027 11:59 PM'],
+  },
 ])('maps the term refusal %j to not_open', (access) => {
-  expect(findTermRefusal(access, LOCALE, 0).reason).toBe('not_open');
+  expect(findTermRefusal(access, { locale: LOCALE, nowMs: 0 }).reason).toBe('not_open');
 });
 
 it.each([

@@ -1,8 +1,6 @@
 /** Codes decide an outcome. English text is matched only where Banner sends no known code. */
-import { PortalError } from '../../portal/PortalError';
 import type { AttemptOutcome } from '../RegistrationConnector';
 import { findTimeTicket, type CampusLocale } from './campusTime';
-import { CaptchaError } from './responses';
 import {
   STATUS,
   type RowError,
@@ -11,7 +9,8 @@ import {
   type TermAccess,
 } from './schemas';
 
-const INELIGIBLE_PATTERN = /\bholds?\b|re-?admission|\bPIN\b|student status|academic sta/i;
+const INELIGIBLE_PATTERN = /\bholds?\b|re-?admission|student status|academic sta/i;
+const PIN_PATTERN = /\bPIN\b/i;
 const CAPACITY_PATTERN = /closed|wait\s?list|reserved/i;
 const LINK_PATTERN = /\blink|co-?req/i;
 
@@ -22,28 +21,21 @@ export function createOutcome(
   return { reason, portalMessage: portalMessage || null };
 }
 
-/** For a failure before the binding request. Rethrows an unexpected error. */
-export function getErrorOutcome(error: unknown): AttemptOutcome {
-  if (error instanceof CaptchaError) return createOutcome('captcha');
-  if (!(error instanceof PortalError)) throw error;
-  if (error.failure === 'session_expired') return createOutcome('session_expired');
-  const isTransient = error.failure === 'unreachable' || error.failure === 'maintenance';
-  return createOutcome(isTransient ? 'portal_unavailable' : 'result_unknown');
-}
-
 /**
  * Null when the term is open. A refusal in unknown words counts as `not_open`, which is retried and
  * refunded.
  */
 export function findTermRefusal(
   access: TermAccess,
-  locale: CampusLocale,
-  nowMs: number,
+  { locale, nowMs, hasPin }: { locale: CampusLocale; nowMs: number; hasPin: boolean },
 ): AttemptOutcome | null {
   if (access.regAllowed !== false && access.studentEligValid !== false) return null;
   const lines = access.studentEligFailures ?? [];
   const message = lines.join('\n');
   if (INELIGIBLE_PATTERN.test(message)) return createOutcome('not_eligible', message);
+  if (PIN_PATTERN.test(message)) {
+    return createOutcome(hasPin ? 'not_eligible' : 'input_required', message);
+  }
   const ticket = findTimeTicket(lines, locale, nowMs);
   return createOutcome(ticket !== null && ticket.endsAt <= nowMs ? 'closed' : 'not_open', message);
 }

@@ -2,13 +2,8 @@ import type { z } from 'zod';
 
 import type { PortalResponse } from '../../portal/PortalClient';
 import { PortalError } from '../../portal/PortalError';
+import { CaptchaError } from '../attemptErrors';
 import { assertPortalAvailable, parsePortalJson } from '../parsePortalData';
-
-export class CaptchaError extends PortalError {
-  constructor() {
-    super('unrecognized', 'Response contains a CAPTCHA');
-  }
-}
 
 /** reCAPTCHA, hCaptcha and Turnstile widgets have `data-sitekey`; firewalls set a header. */
 function hasCaptcha({ headers, body }: PortalResponse): boolean {
@@ -25,7 +20,7 @@ function requiresSignIn({ status, headers, redirectUrl }: PortalResponse): boole
 
 /** Accepts a success and a redirect to another Banner page. */
 export function checkResponse(response: PortalResponse): PortalResponse {
-  if (hasCaptcha(response)) throw new CaptchaError();
+  if (hasCaptcha(response)) throw new CaptchaError(response.url);
   assertPortalAvailable(response);
   const isSignedOut = requiresSignIn(response);
   if (!isSignedOut && response.status < 400) return response;

@@ -36,7 +36,7 @@ async function searchByCode(
   );
   if (subject === undefined) return [];
   const sections = await fetchSections(catalogue, term, { txt_subject: subject.code });
-  return sections.filter(
+  return (sections ?? []).filter(
     (section) => section.subject === subject.code && section.courseNumber.startsWith(courseNumber),
   );
 }
@@ -51,7 +51,7 @@ async function searchByTitle(
   const [longestWord] = words.sort((first, second) => second.length - first.length);
   if (!longestWord) return [];
   const sections = await fetchSections(catalogue, term, { txt_courseTitle: longestWord });
-  return sections.filter((section) =>
+  return (sections ?? []).filter((section) =>
     matchesSearch(`${getCourseCode(section)} ${section.courseTitle}`, words.join(' ')),
   );
 }

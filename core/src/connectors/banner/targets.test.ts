@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 
 import { DEMO_TARGETS } from '../../../../dev/simulators/banner/demoTargets';
 import { it, USERNAME } from '../../../../dev/simulators/banner/testFixtures';
+import { createJsonResponse } from '../../../../dev/simulators/http';
 import { countTakenSeats, findTarget, listTargets } from './targets';
 
 const COURSE = { externalId: '202730:GEOL:310' };
@@ -59,12 +60,26 @@ it('marks a section in which the student has a seat', async ({ context }) => {
   });
 });
 
-it.for(['202730:GEOL:310:99999', '199910:GEOL:310:40117', 'malformed'])(
+it.for(['202730:GEOL:310:99999', 'malformed'])(
   'finds no target for %s',
   async (externalId, { context }) => {
     expect(await findTarget(context, externalId)).toBeNull();
   },
 );
+
+it('does not report a section as missing when the search has lost its term', async ({
+  banner,
+  context,
+}) => {
+  banner.faults.push({
+    matchesRequest: ({ url }) => url.pathname.endsWith('/searchResults'),
+    response: createJsonResponse({ success: true, totalCount: 0, data: null }),
+  });
+
+  await expect(findTarget(context, DEMO_TARGETS.open)).rejects.toMatchObject({
+    failure: 'unrecognized',
+  });
+});
 
 it.for([
   ['an overfilled section', { seatsAvailable: -2 }],

@@ -50,9 +50,10 @@ async function fetchTargets(
 ): Promise<RegistrationTarget[]> {
   const catalogue = await openCatalogue(context);
   const filters = { txt_subject: course.subject, txt_courseNumber: course.courseNumber };
-  const sections = (await fetchSections(catalogue, course.term, filters)).filter(
-    (section) => formatCourseId(section) === formatCourseId(course),
-  );
+  const results = await fetchSections(catalogue, course.term, filters);
+  if (results === null)
+    throw new PortalError('unrecognized', `Search in term ${course.term} has no data`);
+  const sections = results.filter((section) => formatCourseId(section) === formatCourseId(course));
   if (sections.length === 0) return [];
 
   const registrations = await fetchActiveRegistrations(context);

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createHtmlResponse, createRedirect } from '../../../../dev/simulators/http';
 import { TISS_DEMO_TARGETS as TARGETS } from '../../../../dev/simulators/tiss/demoTargets';
+import { createLoadingPage } from '../../../../dev/simulators/tiss/layout';
 import { startTissTest } from '../../../../dev/simulators/tiss/startTissTest';
 import { attemptRegistration } from './attemptRegistration';
 import { findTarget } from './targets';
@@ -112,11 +113,20 @@ describe('questions on the confirmation page', () => {
     expect(getBindingField(simulator, 'regForm:studyCode')).toBe('066937');
   });
 
-  it.each([null, '999999'])('lists the programmes for study code %s', async (studyCode) => {
+  it('sends the first programme when the student gave none', async () => {
     const { simulator, context } = await startTissTest();
     simulator.settings.studyCodes = ['033534', '066937'];
 
-    expect(await attemptTarget(context, TARGETS.openGroup, { studyCode })).toEqual({
+    await attemptTarget(context, TARGETS.openGroup);
+
+    expect(getBindingField(simulator, 'regForm:studyCode')).toBe('033534');
+  });
+
+  it('lists the programmes when the study code is not among them', async () => {
+    const { simulator, context } = await startTissTest();
+    simulator.settings.studyCodes = ['033534', '066937'];
+
+    expect(await attemptTarget(context, TARGETS.openGroup, { studyCode: '999999' })).toEqual({
       reason: 'input_required',
       portalMessage: '033534; 066937',
     });
@@ -191,6 +201,14 @@ describe('faults', () => {
     });
 
     expect(await getReason(context, TARGETS.openGroup)).toBe('session_expired');
+  });
+
+  it('repeats the handshake when the portal responds with its loading page', async () => {
+    const { simulator, context } = await startTissTest();
+    const response = createLoadingPage(new URL(simulator.portal.baseUrl));
+    simulator.faults.push({ matchesRequest: () => true, response });
+
+    expect(await getReason(context, TARGETS.openGroup)).toBe('registered');
   });
 
   it('reports a removed group as missing', async () => {

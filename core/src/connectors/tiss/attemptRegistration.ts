@@ -1,4 +1,5 @@
-import { PortalError, toPortalResult } from '../../portal/PortalError';
+import { toPortalResult } from '../../portal/PortalError';
+import { classifyAttemptError } from '../attemptErrors';
 import type { PortalContext } from '../portalContext';
 import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnector';
 import { submitForm } from './facesRequests';
@@ -7,7 +8,7 @@ import { CONFIRMATION_FORM_ID, fillConfirmation, type Confirmation } from './fil
 import { sliceForm } from './html';
 import { classifyByOption, classifyMessage, classifyMissingButton, parseMessage } from './outcomes';
 import { isRegisterButton, listOptionButtons, parseStatus, parseWrapper } from './parseOption';
-import { CaptchaError, readBody } from './responses';
+import { readBody } from './responses';
 
 /** Loads the page and presses the register button. Neither request is binding. */
 async function requestConfirmation(
@@ -60,15 +61,6 @@ async function submitConfirmation(
   return { reason, portalMessage };
 }
 
-function classifyError(error: PortalError, isBindingSent: boolean): AttemptOutcome['reason'] {
-  if (error instanceof CaptchaError) return 'captcha';
-  if (error.failure === 'session_expired') return 'session_expired';
-  // TISS can register the student and still answer with an error.
-  if (isBindingSent) return 'ambiguous';
-  const isTemporary = error.failure === 'unreachable' || error.failure === 'maintenance';
-  return isTemporary ? 'portal_unavailable' : 'result_unknown';
-}
-
 async function attemptRequest(
   context: PortalContext,
   request: RegistrationRequest,
@@ -80,8 +72,7 @@ async function attemptRequest(
     isBindingSent = true;
     return await submitConfirmation(context, request.targetExternalId, confirmation);
   } catch (error) {
-    if (!(error instanceof PortalError)) throw error;
-    return { reason: classifyError(error, isBindingSent), portalMessage: null };
+    return { reason: classifyAttemptError(error, { isBindingSent }), portalMessage: null };
   }
 }
 

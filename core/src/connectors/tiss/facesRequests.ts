@@ -9,6 +9,7 @@ import type { PortalContext } from '../portalContext';
 const REQUEST_TOKEN = '417';
 const WINDOW_ID = '7315';
 
+const LOADING_PAGE_TITLE = '<title>Loading...</title>';
 const VIEW_STATE_FIELD = 'jakarta.faces.ViewState';
 const UPDATE_PATTERN = /<update id="([^"]*)">\s*<!\[CDATA\[/g;
 
@@ -20,20 +21,25 @@ export interface FacesForm {
 }
 
 /** Sends the window handshake along, so that the content arrives in one round trip. */
-export function requestPage(
+export async function requestPage(
   { client, portal, language }: PortalContext,
   path: string,
   parameters: Record<string, string> = {},
 ): Promise<PortalResponse> {
-  // The server can expire the handshake cookie after each use.
-  client.setCookie({ name: `dsrwid-${REQUEST_TOKEN}`, value: WINDOW_ID, path: '/' });
   const query = new URLSearchParams({
     locale: language,
     ...parameters,
     dsrid: REQUEST_TOKEN,
     dswid: WINDOW_ID,
   });
-  return client.send({ url: `${portal.baseUrl}${path}?${query.toString()}` });
+  const sendRequest = (): Promise<PortalResponse> => {
+    // The server can expire the handshake cookie after each use.
+    client.setCookie({ name: `dsrwid-${REQUEST_TOKEN}`, value: WINDOW_ID, path: '/' });
+    return client.send({ url: `${portal.baseUrl}${path}?${query.toString()}` });
+  };
+  const response = await sendRequest();
+  // A redirect, such as one that renews `JSESSIONID`, can lose the handshake.
+  return response.body.includes(LOADING_PAGE_TITLE) ? sendRequest() : response;
 }
 
 /** A redirect is a rejection, so it is not followed. */

@@ -28,13 +28,13 @@ function listChoices(form: HTMLElement, fieldName: string): HTMLElement[] | unde
     .filter((choice) => choice.getAttribute('value') && !choice.hasAttribute('disabled'));
 }
 
-/** Without `studyCode`, only the portal's own preselection or a sole programme is used. */
+/** Without `studyCode`, returns the programme that a browser would preselect. */
 function chooseStudyCode(choices: HTMLElement[], studyCode: string | null): string | undefined {
   // Students know the code as "UE 033 534".
   const digits = studyCode?.replace(/\D/g, '');
   const choice = digits
     ? choices.find((candidate) => candidate.getAttribute('value') === digits)
-    : choices.find((candidate) => choices.length === 1 || candidate.hasAttribute('selected'));
+    : (choices.find((candidate) => candidate.hasAttribute('selected')) ?? choices[0]);
   return choice?.getAttribute('value');
 }
 

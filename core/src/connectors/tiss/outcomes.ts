@@ -16,8 +16,7 @@ type Reason = AttemptOutcome['reason'];
 /** In order of precedence: the waiting-list message contains the pre-registration wording. */
 const RESULT_PATTERNS: [Reason, RegExp][] = [
   ['waiting_list', /warteliste|waiting list/i],
-  ['pre_registered', /anmeldewunsch.*wurde erfasst.*erst nach bestätigung/i],
-  ['pre_registered', /registration request for.*has been recorded.*needs to be confirmed/i],
+  ['pre_registered', /anmeldewunsch.*wurde erfasst|registration request.*has been recorded/i],
   ['registered', /sie wurden erfolgreich zu.* angemeldet|you successfully registered/i],
   ['already_registered', /ist bereits gruppenmitglied|already group member/i],
 ];
@@ -71,5 +70,6 @@ export function classifyMissingButton(
   if (details.opensAt !== null && nowMs < details.opensAt) return 'not_open';
   if (details.closesAt !== null && nowMs >= details.closesAt) return 'closed';
   if (isFull(details)) return 'full';
-  return kind === 'not_possible' ? 'not_eligible' : 'not_open';
+  // Without a registration period, registration is not possible for any student.
+  return kind === 'not_possible' && details.opensAt !== null ? 'not_eligible' : 'not_open';
 }

@@ -1,5 +1,6 @@
 import type { PortalResponse } from '../../portal/PortalClient';
 import { PortalError } from '../../portal/PortalError';
+import { CaptchaError } from '../attemptErrors';
 import { assertPortalAvailable } from '../parsePortalData';
 
 export const SIGN_IN_PATH = '/admin/authentifizierung';
@@ -10,12 +11,6 @@ const CAPTCHA_MARKERS = ['captcha', 'Captcha', 'cf-turnstile'];
 const CAPTCHA_ELEMENT_PATTERN = new RegExp(
   `<[^>]* (?:class|id|name)="[^">]*(?:${CAPTCHA_MARKERS.join('|')})`,
 );
-
-export class CaptchaError extends PortalError {
-  constructor(path: string) {
-    super('unrecognized', `${path} returned a CAPTCHA`);
-  }
-}
 
 function hasCaptcha(html: string): boolean {
   // Without a JIT, the substring search is much faster than the pattern.
@@ -43,7 +38,7 @@ export function readBody(response: PortalResponse): string {
   const { status, body } = response;
   const path = new URL(response.url).pathname;
   const description = `${path} returned status ${status}`;
-  if (hasCaptcha(body)) throw new CaptchaError(path);
+  if (hasCaptcha(body)) throw new CaptchaError(response.url);
   if (status === 401 || isSignInRedirect(response)) {
     throw new PortalError('session_expired', description);
   }

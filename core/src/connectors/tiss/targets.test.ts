@@ -80,6 +80,18 @@ describe('listTargets', () => {
     expect(targets).toHaveLength(4);
   });
 
+  it('omits an exam that took place', async () => {
+    const { simulator, context } = await startTissTest();
+    const startsAt = Date.parse('2020-02-18T09:00Z');
+    simulator.updateTarget(TARGETS.hiddenExam, {
+      meetings: [{ startsAt, endsAt: startsAt, room: '' }],
+    });
+
+    const targets = await listTargets(context, { externalId: `104218/${DEMO_SEMESTER}` }, 'exam');
+
+    expect(targets).toHaveLength(3);
+  });
+
   it('is empty for a course without groups', async () => {
     const { context } = await startTissTest();
 

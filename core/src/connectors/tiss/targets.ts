@@ -3,6 +3,7 @@ import type { JobKind } from '../../model/job';
 import { PortalError } from '../../portal/PortalError';
 import type { PortalContext } from '../portalContext';
 import type { RegistrationRequest } from '../RegistrationConnector';
+import { parseDateTime } from './dates';
 import { parsePageKey } from './externalIds';
 import {
   expandPage,
@@ -11,6 +12,7 @@ import {
   type OptionMatch,
 } from './fetchRegistrationPage';
 import { parseDetails, parseStatus, parseWrapper } from './parseOption';
+import type { PageOption } from './splitOptions';
 
 /** Adds the block or the date where the student could not otherwise tell two options apart. */
 function getTargetName({ page, option }: OptionMatch, hasMeetings: boolean): string | null {
@@ -37,6 +39,12 @@ function toTarget(match: OptionMatch, timeZone: string): RegistrationTarget {
   };
 }
 
+/** The expanded exam list includes the dates of all earlier semesters. */
+function isPastExam({ date }: PageOption, { clock, timeZone }: PortalContext): boolean {
+  const dayEndMs = parseDateTime(`${date} 23:59`, timeZone);
+  return dayEndMs !== null && dayEndMs < clock.getNowMs();
+}
+
 export async function listTargets(
   context: PortalContext,
   course: CatalogueCourse,
@@ -46,7 +54,9 @@ export async function listTargets(
   const initialPage = key && (await fetchRegistrationPage(context, key));
   if (!initialPage) return [];
   const page = await expandPage(context, initialPage);
-  return page.options.map((option) => toTarget({ page, option }, context.timeZone));
+  return page.options
+    .filter((option) => !isPastExam(option, context))
+    .map((option) => toTarget({ page, option }, context.timeZone));
 }
 
 export async function findTarget(
