@@ -52,6 +52,17 @@ describe('createFormatter', () => {
     expect(createViennaFormatter({ firstWeekday }).formatWeek('2027-01-10')).toBe(expected);
   });
 
+  it.each([
+    ['Europe/Vienna', 'en', 'Vienna time'],
+    ['Europe/Vienna', 'de', 'Ortszeit Wien'],
+    ['America/Sao_Paulo', 'en', 'São Paulo time'],
+    ['America/Los_Angeles', 'de', 'Ortszeit Los Angeles'],
+  ])('names the zone %s in %s as %s', (timeZone, language, expected) => {
+    const settings = { language, timeZone, deviceLocale: AUSTRIAN_LOCALE };
+
+    expect(createFormatter(createI18n(language).t, settings).formatZoneName()).toBe(expected);
+  });
+
   it('finds no difference from another zone with the same clock', () => {
     const { differsFromPhoneZone } = createViennaFormatter({ timeZone: 'Europe/Berlin' });
 

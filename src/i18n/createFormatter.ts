@@ -96,6 +96,12 @@ export function createFormatter(
     return t('common.age.days', { count: Math.floor(ageMs / DAY_MS) });
   }
 
+  function formatZoneName(): string {
+    const cityId = timeZone.replace(/^.*\//, '');
+    const city = t(`common.cities.${cityId}`, { defaultValue: cityId.replaceAll('_', ' ') });
+    return t('common.zoneName', { city });
+  }
+
   return {
     ...settings,
     formatDate,
@@ -104,6 +110,7 @@ export function createFormatter(
     formatTime,
     formatDuration,
     formatAge,
+    formatZoneName,
     formatTimeWithSeconds: (epochMs) =>
       formatClock(toWallTimeMs(epochMs, timeZone), secondsPattern),
     formatWallTime: (wallTimeMs) => formatClock(wallTimeMs, timePattern),
@@ -111,7 +118,5 @@ export function createFormatter(
     formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
     differsFromPhoneZone: (epochMs) =>
       getOffsetMs(epochMs, timeZone) !== getOffsetMs(epochMs, deviceLocale.timeZone),
-    formatZoneName: () =>
-      t('common.zoneName', { city: timeZone.replace(/^.*\//, '').replaceAll('_', ' ') }),
   };
 }

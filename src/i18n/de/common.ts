@@ -26,6 +26,15 @@ export const common: typeof english = {
   tomorrow: 'Morgen',
   yesterday: 'Gestern',
   zoneName: 'Ortszeit {{city}}',
+  cities: {
+    Riyadh: 'Riad',
+    Rome: 'Rom',
+    Sao_Paulo: 'São Paulo',
+    Singapore: 'Singapur',
+    Tokyo: 'Tokio',
+    Vienna: 'Wien',
+    Zurich: 'Zürich',
+  },
   tabs: {
     Calendar: 'Kalender',
     Coursework: 'Aufgaben',

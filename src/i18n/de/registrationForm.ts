@@ -70,7 +70,8 @@ export const registrationForm: typeof english = {
       'Öffne Belfry ein paar Minuten früher. Es erinnert dich 15 und 2 Minuten vorher und lässt den Bildschirm an.',
     slot: 'Prüfungszeit',
     studyCode: 'Studienkennzahl (optional)',
-    studyCodeHint: 'Nur bei mehreren Studien, zum Beispiel 033 534.',
+    studyCodeHint:
+      'Nur bei mehreren Studien, zum Beispiel 033 534. Ohne Angabe gilt die Vorauswahl des Portals.',
     pin: 'Anmelde-PIN',
     pinHint:
       'Von deiner Studienberatung. Bis zum Ende des Auftrags verschlüsselt gespeichert, nie im Entwurf.',
@@ -95,6 +96,7 @@ export const registrationForm: typeof english = {
     targetRequired: 'Wähle, wofür du dich anmelden willst.',
     targetMissing: '{{title}} wird nicht mehr angeboten. Wähle etwas anderes.',
     slotRequired: 'Wähle eine Prüfungszeit.',
+    studyCodeInvalid: 'Gib die sechs Ziffern deiner Studienkennzahl ein, zum Beispiel 033 534.',
     pinRequired: 'Gib deine Anmelde-PIN ein.',
     invalid_time: 'Gib eine Uhrzeit zwischen 00:00:00 und 23:59:59 ein.',
     skipped_time:

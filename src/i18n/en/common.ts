@@ -24,6 +24,16 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   zoneName: '{{city}} time',
+  // The cities of listed time zones that some language spells differently from the zone's id.
+  cities: {
+    Riyadh: 'Riyadh',
+    Rome: 'Rome',
+    Sao_Paulo: 'São Paulo',
+    Singapore: 'Singapore',
+    Tokyo: 'Tokyo',
+    Vienna: 'Vienna',
+    Zurich: 'Zurich',
+  },
   tabs: {
     Calendar: 'Calendar',
     Coursework: 'Coursework',

@@ -69,7 +69,8 @@ export const registrationForm = {
       'Open Belfry a few minutes early. It reminds you 15 and 2 minutes before, and keeps the screen on.',
     slot: 'Exam slot',
     studyCode: 'Study programme (optional)',
-    studyCodeHint: 'Only if you’re in more than one, for example 033 534.',
+    studyCodeHint:
+      'Only if you’re in more than one, for example 033 534. Left empty, the portal’s default is used.',
     pin: 'Registration PIN',
     pinHint: 'From your advisor. Stored encrypted until the job ends, and never in a draft.',
     submit_one: 'Schedule for {{count}} credit',
@@ -93,6 +94,7 @@ export const registrationForm = {
     targetRequired: 'Choose what to register for.',
     targetMissing: '{{title}} is no longer listed. Choose another.',
     slotRequired: 'Choose an exam slot.',
+    studyCodeInvalid: 'Enter the six digits of your programme, for example 033 534.',
     pinRequired: 'Enter your registration PIN.',
     invalid_time: 'Enter a time between 00:00:00 and 23:59:59.',
     skipped_time:

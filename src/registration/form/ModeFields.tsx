@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { FieldNote } from '../../ui/FieldNote';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -15,7 +16,6 @@ import { MODE_ICONS } from '../jobAppearance';
 import { needsLaterReconnect } from '../needsLaterReconnect';
 import { useAccessProblem } from '../readiness';
 import { LaterReconnectBanner, ReadinessBanner, ServerReadyBanner } from '../ReadinessBanner';
-import { FieldNote } from './FieldNote';
 import type { JobForm } from './jobForm';
 import { parseRunTime } from './runTime';
 

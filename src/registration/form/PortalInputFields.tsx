@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../account/formatter';
 import { RowGroup } from '../../ui/Card';
+import { FieldNote } from '../../ui/FieldNote';
 import { FormTextField } from '../../ui/FormTextField';
 import { SelectRow } from '../../ui/SelectRow';
 import { formatMeeting } from '../catalogue/targetText';
-import { FieldNote } from './FieldNote';
 import type { JobForm } from './jobForm';
 
 const MAX_STUDY_CODE_LENGTH = 20;

@@ -1,7 +1,6 @@
 import type { RegistrationTarget } from '@belfry/core/model/catalogue';
 import { HOUR_MS } from '@belfry/core/time/durations';
 import { toLocalDate } from '@belfry/core/time/localDate';
-import { getOffsetMs } from '@belfry/core/time/wallTime';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +10,12 @@ import type { Formatter } from '../../i18n/createFormatter';
 import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
 import { DateTimeRow } from '../../ui/DateTimeRow';
+import { FieldNote } from '../../ui/FieldNote';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useNowMs } from '../../ui/useNowMs';
 import { formatRunTime } from '../formatRunTime';
-import { FieldNote } from './FieldNote';
 import type { JobForm } from './jobForm';
 import { parseRunTime, toRunTime } from './runTime';
 import { TimeInput } from './TimeInput';
@@ -36,14 +35,12 @@ function RunTimeNotes({ runAt, target, formatter, onSelect }: RunTimeNotesProps)
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const phoneFormatter = useFormatter(formatter.deviceLocale.timeZone);
-  const isPhoneTime =
-    getOffsetMs(runAt, phoneFormatter.timeZone) === getOffsetMs(runAt, formatter.timeZone);
   const opensAt = target?.opensAt ?? -Infinity;
   const closesAt = target?.closesAt ?? Infinity;
   return (
     <>
       {runAt === opensAt && <FieldNote hint={t('registration.form.prefilled')} />}
-      {!isPhoneTime && (
+      {formatter.differsFromPhoneZone(runAt) && (
         <FieldNote
           hint={t('registration.form.phoneTime', {
             time: formatRunTime(phoneFormatter, runAt, nowMs),

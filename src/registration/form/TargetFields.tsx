@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/scopes';
 import { RowGroup } from '../../ui/Card';
+import { FieldNote } from '../../ui/FieldNote';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SelectRow } from '../../ui/SelectRow';
@@ -13,7 +14,6 @@ import { CourseTile } from '../catalogue/CourseTile';
 import { KindControl } from '../catalogue/KindControl';
 import { formatTargetSummary, getTargetTitle } from '../catalogue/targetText';
 import { useConnectionFormatter, useRegistrationConnections } from '../registrationConnections';
-import { FieldNote } from './FieldNote';
 import { createEmptyValues, type JobForm } from './jobForm';
 import { TargetWarnings } from './TargetWarnings';
 

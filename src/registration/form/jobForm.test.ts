@@ -51,6 +51,16 @@ describe('createJobFormSchema', () => {
     expect(listErrors({ target, pin: ' ' })).toEqual(['Enter your registration PIN.']);
   });
 
+  it.each(['033534', 'UE 033 534', '033.534'])('accepts the study code %s', (studyCode) => {
+    expect(parseValues({ studyCode }).success).toBe(true);
+  });
+
+  it.each(['33 534', 'Informatik', '0335344'])('rejects the study code %s', (studyCode) => {
+    expect(listErrors({ studyCode })).toEqual([
+      'Enter the six digits of your programme, for example 033 534.',
+    ]);
+  });
+
   it('omits a PIN that was typed for another target', () => {
     expect(parseValues({ pin: '123456' }).data.pin).toBeNull();
   });

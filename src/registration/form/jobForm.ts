@@ -10,6 +10,9 @@ import { getTargetTitle } from '../catalogue/targetText';
 import type { RegistrationConnection } from '../registrationConnections';
 import { getDefaultRunTime, parseRunTime, runTimeSchema, toRunTime } from './runTime';
 
+/** Six digits, as in "033534" or "UE 033 534". The portal checks the code only after the opening. */
+const STUDY_CODE_PATTERN = /^\D*(?:\d\D*){6}$/;
+
 export const jobFormValuesSchema = z.object({
   connectionId: z.string(),
   timeZone: z.string(),
@@ -51,6 +54,9 @@ export function createJobFormSchema(
       addError('slotStartsAt', t('registration.errors.slotRequired'));
     }
     if (target?.requiresPin && pin === '') addError('pin', t('registration.errors.pinRequired'));
+    if (studyCode !== '' && !STUDY_CODE_PATTERN.test(studyCode)) {
+      addError('studyCode', t('registration.errors.studyCodeInvalid'));
+    }
     if (!time.ok || target === null) return z.NEVER;
 
     return {

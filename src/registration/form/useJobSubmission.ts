@@ -6,6 +6,7 @@ import { useAccount } from '../../services/scopes';
 import { useAsyncAction } from '../../ui/useAsyncAction';
 import { getConnectionCollection } from '../../university/connectionCollection';
 import { useJob } from '../jobs';
+import { findRegistrationConnection } from '../registrationConnections';
 import type { JobForm, JobInput } from './jobForm';
 import { scheduleJob } from './scheduleJob';
 
@@ -28,8 +29,10 @@ export function useJobSubmission(form: JobForm, jobId: string): JobSubmission {
 
   async function submitInput(input: JobInput): Promise<void> {
     Keyboard.dismiss();
-    if (!connections.find(input.connectionId)?.automationNoticeAccepted)
-      return setIsNoticeVisible(true);
+    // A draft outlives its connection.
+    const connection = findRegistrationConnection(account, input.connectionId);
+    if (connection === undefined) return setResponse({ ok: false, refusal: 'not_connected' });
+    if (!connection.automationNoticeAccepted) return setIsNoticeVisible(true);
     setResponse(await scheduleJob(account, jobId, input));
   }
 

@@ -20,8 +20,8 @@ export function JobRow({ job, onPress }: { job: RegistrationJob; onPress: () => 
   const hasProblem = useJobProblem(job) !== null;
   const { icon, tone } = hasProblem ? PROBLEM_APPEARANCE : STATE_APPEARANCES[job.state];
   const runTime = formatRunTime(formatter, job.runAt, nowMs);
-  const isPhoneZone = formatter.timeZone === formatter.deviceLocale.timeZone;
-  const lines = [isPhoneZone ? runTime : `${runTime} · ${formatter.formatZoneName()}`];
+  const isInOtherZone = formatter.differsFromPhoneZone(job.runAt);
+  const lines = [isInOtherZone ? `${runTime} · ${formatter.formatZoneName()}` : runTime];
   if (job.result !== null) lines.push(t(`registration.reasons.${job.result.reason}`));
   if (hasProblem) lines.push(t('registration.readiness.actionNeeded'));
   return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../ui/Text';
+import { Text } from './Text';
 
-/** The hint or the error below a control that is not a `TextField`. */
+/** The hint or the error below a form control. */
 export function FieldNote({ hint, error }: { hint?: string; error?: string }): ReactNode {
   const note = error ?? hint;
   if (!note) return null;
