@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../account/formatter';
 import { Banner } from '../ui/Banner';
-import { usePortalSignIn } from './phoneSession';
 import type { ReadinessProblem } from './readiness';
+import { usePortalSignIn } from './usePortalSignIn';
 
 interface ReadinessBannerProps {
   problem: ReadinessProblem;

@@ -1,13 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { useAccount, type AccountScope } from '../services/scopes';
 import { findLocalState, getLocalStateStore } from '../university/sessions/portalStates';
-import {
-  toConnectedPortal,
-  useRegistrationConnection,
-  type RegistrationConnection,
-} from './registrationConnections';
+import { toConnectedPortal, type RegistrationConnection } from './registrationConnections';
 
 /** True when this phone's session with the registration portal is valid or can be renewed silently. */
 export function hasPhoneSession(
@@ -23,11 +18,4 @@ export function useHasPhoneSession(connection: RegistrationConnection | undefine
     getLocalStateStore(account),
     () => connection !== undefined && hasPhoneSession(account, connection),
   );
-}
-
-/** Returns a function that opens the sign-in of the connection's registration portal. */
-export function usePortalSignIn(connectionId: string): () => void {
-  const navigation = useNavigation();
-  const portalKind = useRegistrationConnection(connectionId)?.registrationPortal.portal.kind;
-  return () => navigation.navigate('PortalSignIn', { connectionId, portalKind });
 }

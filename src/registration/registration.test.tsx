@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@belfry/core/time/durations';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
 import { TISS_DEMO_TARGETS } from '../../dev/simulators/tiss/demoTargets';
@@ -10,14 +10,16 @@ import {
   chooseGroup,
   dispatchUntil,
   enterRunTime,
-  launchBot,
   moveJob,
   readCredits,
   scheduleFirstJob,
   scheduleLocalJob,
   submitFirstJob,
+  waitForStoredJob,
 } from '../../test/support/jobs';
 import { restartApp } from '../../test/support/phone';
+import { launchBot } from '../../test/support/registration/launchBot';
+import { signInToPortal } from '../../test/support/university';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -53,12 +55,12 @@ describe('New job', () => {
   });
 
   it('warns when the group overlaps a class in the calendar', async () => {
-    const { tiss } = (await launchBot({ importsTimetable: true })).simulators;
+    const { tiss } = await launchBot({ importsTimetable: true });
     tiss.updateTarget(TISS_DEMO_TARGETS.group, { meetings: [tiss.getNextClass('107.254')] });
 
     await chooseGroup();
 
-    expect(screen.getByText(/^Overlaps Statistics on /)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Overlaps Statistics on /)).toBeOnTheScreen();
   });
 
   it('warns when notifications are denied', async () => {
@@ -116,6 +118,33 @@ describe('New job', () => {
   });
 });
 
+describe('Local Mode', () => {
+  it('registers while another screen is open', async () => {
+    const { student, phone, tiss } = await launchBot();
+    const job = await scheduleLocalJob(student);
+    await openLink(phone, 'belfry://coursework');
+
+    await moveJob(job, tiss, 1.5 * MINUTE_MS);
+
+    await waitForStoredJob(job, { result: { reason: 'registered' } });
+  });
+
+  it('removes the warnings of a cancelled job', async () => {
+    const { student, phone } = await launchBot();
+    const job = await scheduleLocalJob(student);
+    const listLeadMinutes = async () =>
+      (await phone.localNotifications.listScheduled())
+        .filter(({ channel }) => channel === 'registration')
+        .map(({ firesAt }) => (job.runAt - firesAt) / MINUTE_MS);
+    await waitFor(async () => expect((await listLeadMinutes()).slice(-2)).toEqual([15, 2]));
+
+    await pressButton('Cancel job');
+    await pressButton('Cancel and refund');
+
+    await waitFor(async () => expect(await listLeadMinutes()).toEqual([]));
+  });
+});
+
 describe('server access', () => {
   it('deletes the session from the server on revocation', async () => {
     const { phone, connectionId } = await launchBot();
@@ -132,15 +161,17 @@ describe('server access', () => {
   });
 
   it('recovers from an expired session when the student reconnects', async () => {
-    const { student, simulators, connectionId } = await launchBot();
+    const { student, tiss, connectionId } = await launchBot();
     await chooseGroup();
     await allowServerAccess();
     const job = await scheduleFirstJob(student);
-    simulators.tiss.expireSessions();
-    await moveJob(job, simulators.tiss, 14 * MINUTE_MS);
+    tiss.expireSessions();
+    await moveJob(job, tiss, 14 * MINUTE_MS);
     await dispatchUntil(() => screen.getByText('Your university session has expired.'));
 
     await pressButton('Reconnect');
+    await pressButton('Sign in to TISS');
+    await signInToPortal();
     await pressButton('Allow server access');
     await screen.findByText('1 credit reserved');
 

@@ -7,7 +7,6 @@ import {
   chooseGroup,
   dispatchDueJobs,
   enterRunTime,
-  launchBot,
   moveJob,
   readCredits,
   scheduleFirstJob,
@@ -15,6 +14,7 @@ import {
   waitForStoredJob,
 } from '../support/jobs';
 import { closeApp, launchApp } from '../support/phone';
+import { launchBot } from '../support/registration/launchBot';
 
 it('check 6: refuses a job 5 minutes ahead, and schedules it 1 hour ahead for the credit', async () => {
   const { student } = await launchBot({ credits: 1 });
@@ -49,11 +49,11 @@ it('check 7: cancelling a scheduled job restores the balance', async () => {
 });
 
 it('check 8: a Local Mode job fails and is refunded when the app is closed', async () => {
-  const { student, phone, simulators } = await launchBot({ credits: 1 });
+  const { student, phone, tiss } = await launchBot({ credits: 1 });
   const job = await scheduleLocalJob(student);
 
   await closeApp();
-  await moveJob(job, simulators.tiss, -3 * MINUTE_MS);
+  await moveJob(job, tiss, -3 * MINUTE_MS);
   await dispatchDueJobs();
   await waitForStoredJob(job, { state: 'failed' });
   await launchApp(phone);
@@ -67,11 +67,11 @@ it('check 8: a Local Mode job fails and is refunded when the app is closed', asy
 });
 
 it('check 9: a Server Mode job without server access fails when it starts preparing', async () => {
-  const { student, simulators } = await launchBot({ credits: 1 });
+  const { student, tiss } = await launchBot({ credits: 1 });
   await chooseGroup();
   const job = await scheduleFirstJob(student);
 
-  await moveJob(job, simulators.tiss, 14 * MINUTE_MS);
+  await moveJob(job, tiss, 14 * MINUTE_MS);
   await dispatchDueJobs();
 
   expect(

@@ -4,44 +4,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { runScheduledFunction } from '../../dev/backend/runScheduledFunction';
 import { readInheritedEnvironment } from '../../dev/environment';
 import { toRunTime } from '../../src/registration/form/runTime';
-import { createStudent, listUserDocuments, readDocument, writeDocument } from './backend';
-import { enterText, openLink, pickDateTime, pressButton, selectOption } from './interactions';
-import { createPhone } from './phone';
-import { launchConnected } from './university';
-
-/** Inside the last 2 minutes, so that a phone starts its run at once. */
-export const LOCAL_LEAD_TIME_MS = 110 * SECOND_MS;
-
-/** A clock whose `sleep` skips ahead instead of waiting. The clocks of `portals` skip with it. */
-export function createSkippingClock() {
-  let offsetMs = 0;
-  const portals = [];
-  return {
-    portals,
-    getNowMs: () => Date.now() + offsetMs,
-    sleep: async (durationMs) => {
-      offsetMs += durationMs;
-      for (const portal of portals) portal.conditions.clockOffsetMs = offsetMs;
-    },
-  };
-}
-
-/** Opens the app on the job list, connected to a demo university. Importing its semester is slow. */
-export async function launchBot({ credits = 1, campus = 'vienna', importsTimetable = false } = {}) {
-  const phone = createPhone({
-    clock: createSkippingClock(),
-    setKeepAwake: jest.fn(async () => {}),
-  });
-  const app = await launchConnected({
-    student: await createStudent({ credits }),
-    phone,
-    campus,
-    connectorSupports: { timetable: importsTimetable, coursework: false, registration: true },
-  });
-  phone.clock.portals.push(app.simulators.tiss, app.simulators.banner);
-  await openLink(phone, 'belfry://jobs');
-  return app;
-}
+import { listUserDocuments, readDocument, writeDocument } from './backend';
+import { enterText, pickDateTime, pressButton, selectOption } from './interactions';
 
 /** Leads from the job list to the form, with a group of Databases as the target. */
 export async function chooseGroup(groupName = 'Group 4') {

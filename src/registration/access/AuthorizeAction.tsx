@@ -9,8 +9,9 @@ import { Button } from '../../ui/Button';
 import { showToast } from '../../ui/toast';
 import { useAsyncAction } from '../../ui/useAsyncAction';
 import { handOverSession } from '../../university/portalSessions';
-import { useHasPhoneSession, usePortalSignIn } from '../phoneSession';
+import { useHasPhoneSession } from '../phoneSession';
 import { toConnectedPortal, type RegistrationConnection } from '../registrationConnections';
+import { usePortalSignIn } from '../usePortalSignIn';
 
 /** The server gets this phone's session, so a phone without one signs in first. */
 export function AuthorizeAction({ connection }: { connection: RegistrationConnection }): ReactNode {

@@ -10,8 +10,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { SkeletonRows } from '../../ui/SkeletonRows';
 import { getHoldStore, isHeldForRegistration } from '../../university/sessions/portalHolds';
-import { usePortalSignIn } from '../phoneSession';
 import { toConnectedPortal, useRegistrationConnection } from '../registrationConnections';
+import { usePortalSignIn } from '../usePortalSignIn';
 
 interface CatalogueQueryStateProps {
   connectionId: string;

@@ -82,7 +82,7 @@ describe('verifySession', () => {
 
   it.each([
     ['a guest page', 'session_expired', createHtmlResponse('<span class="toolLogin">Login</span>')],
-    ['the handshake page', 'unrecognized', createHtmlResponse('<title>Loading...</title>')],
+    ['an unknown page', 'unrecognized', createHtmlResponse('<title>Wartung</title>')],
     ['status 503', 'maintenance', { status: 503 }],
   ])('rejects %s as %s', async (_, failure, response) => {
     const { simulator, context } = await startTissTest();
