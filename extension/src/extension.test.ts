@@ -136,8 +136,9 @@ describe('selecting the field', () => {
 
 describe('offering Copy', () => {
   afterEach(async () => {
-    await browser.popup.getByRole('button', { name: 'Done' }).click();
-    await waitForState(browser.popup, 'ready');
+    const popup = browser.popup ?? (await browser.openPopup());
+    await popup.getByRole('button', { name: 'Done' }).click();
+    await waitForState(popup, 'ready');
   });
 
   it('fills no frame of another origin', async () => {
