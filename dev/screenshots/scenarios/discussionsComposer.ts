@@ -32,7 +32,6 @@ async function captureReply(preview: Preview): Promise<void> {
     t('discussions.attachments.kinds.image'),
   );
   await preview.waitForText(t('discussions.composer.uploadFailed'));
-  await fetch(`${getMediaOrigin()}/failure`, { method: 'DELETE' });
   await preview.enterText(t('discussions.composer.reply'), 'Here is a sharper photo.');
   await preview.page.evaluate(() => (window.belfry.voiceAudio.isMicrophoneGranted = false));
   await selectMenuItem(
