@@ -79,6 +79,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['core/src/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not implement it.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes does not implement it.' },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     ignores: TEST_FILES,
     rules: {
