@@ -1,7 +1,7 @@
 import { PORTAL_LOGIN } from '../../testLogins';
 import type { Preview } from '../Preview';
-import { connectUniversity } from '../steps/connectUniversity';
-import { pressText, submitJob } from '../steps/jobForm';
+import { connectUniversity, selectUniversity } from '../steps/connectUniversity';
+import { openTargets, pressText, submitJob } from '../steps/jobForm';
 
 async function searchCatalogue(preview: Preview, query: string): Promise<void> {
   await preview.enterText(preview.t('registration.catalogue.search'), query);
@@ -30,6 +30,23 @@ async function captureCatalogue(preview: Preview): Promise<void> {
   await preview.waitForText('CRN 40117');
   await preview.capture('jobForm-sections');
   await pressText(preview, 'CRN 40117');
+}
+
+async function captureSecondUniversity(preview: Preview): Promise<void> {
+  const { t, backend } = preview;
+  await preview.openLink('belfry://settings');
+  await pressText(preview, t('university.actions.add'));
+  // The demo universities share one identity provider, which asks for no second sign-in.
+  await selectUniversity(preview, 'vienna');
+  await preview.pressButton(t('university.progress.finish'));
+  await preview.openLink('belfry://jobs');
+  await pressText(preview, 'Earthquakes');
+  await preview.pressButton(new RegExp(backend.institutions.chicago.name));
+  await preview.capture('jobForm-university-picker');
+  await pressText(preview, backend.institutions.vienna.name);
+  await openTargets(preview, 'group', 'Databases');
+  await pressText(preview, 'Group 4');
+  await preview.capture('jobForm-second-university');
 }
 
 /** The form on Banner, in another time zone than the phone's, and its problem states. */
@@ -62,4 +79,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   await backend.services.firestore.doc(`users/${userId}`).update({ credits: 0 });
   await preview.waitForText(t('registration.form.getCredits'));
   await preview.capture('jobForm-no-credits');
+
+  await preview.pressButton(t('registration.form.saveDraft'));
+  await captureSecondUniversity(preview);
 }
