@@ -2,7 +2,6 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Belfry',
-  add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',
   clearSearch: 'Suche leeren',

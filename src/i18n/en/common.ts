@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Belfry',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',

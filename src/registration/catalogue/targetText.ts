@@ -9,7 +9,7 @@ import type { Formatter } from '../../i18n/createFormatter';
 
 const MAX_LISTED_TIME_COUNT = 2;
 
-type Places = Pick<RegistrationTarget, 'capacity' | 'enrolledCount'>;
+type SeatCounts = Pick<RegistrationTarget, 'capacity' | 'enrolledCount'>;
 export type TargetStatus = 'registered' | 'waiting_list' | 'closed' | 'full' | 'open';
 
 export function getTargetTitle({ course, name }: RegistrationTarget): string {
@@ -25,7 +25,10 @@ export function getTargetStatus(target: RegistrationTarget, nowMs: number): Targ
   return opensAt !== null && opensAt <= nowMs ? 'open' : null;
 }
 
-export function formatPlaces(t: TFunction, { capacity, enrolledCount }: Places): string | null {
+export function formatSeatCounts(
+  t: TFunction,
+  { capacity, enrolledCount }: SeatCounts,
+): string | null {
   if (capacity === null) return null;
   if (!enrolledCount) return t('registration.target.places', { count: capacity });
   return t('registration.target.freePlaces', {
@@ -65,7 +68,7 @@ export function formatTargetSummary(
   formatter: Formatter,
   target: RegistrationTarget,
 ): string {
-  return [formatMeetings(formatter, target.meetings), formatPlaces(t, target)]
+  return [formatMeetings(formatter, target.meetings), formatSeatCounts(t, target)]
     .filter(Boolean)
     .join(' · ');
 }

@@ -4,7 +4,7 @@ import { isSuccessReason } from '@belfry/core/registration/jobStates';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '../../i18n/createFormatter';
-import { formatPlaces } from '../catalogue/targetText';
+import { formatSeatCounts } from '../catalogue/targetText';
 import { formatRunTime } from '../formatRunTime';
 
 export interface TimelineStep {
@@ -26,7 +26,7 @@ function describeTarget(
   { t, formatter, job }: TimelineContext,
   { at, target }: EventOf<'target_check'>,
 ): TimelineStep {
-  const details = target === null ? [] : [formatPlaces(t, target)];
+  const details = target === null ? [] : [formatSeatCounts(t, target)];
   const opensAt = target?.opensAt ?? -Infinity;
   // The portal can move an opening after the job was scheduled.
   const opensLater = opensAt > job.runAt;

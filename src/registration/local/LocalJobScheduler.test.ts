@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '@belfry/core/time/durations';
-import { expect, it } from 'vitest';
+import { PortalError } from '@belfry/core/portal/PortalError';
+import { MINUTE_MS, SECOND_MS } from '@belfry/core/time/durations';
+import { expect, it, vi } from 'vitest';
 
 import { TISS_DEMO_TARGETS } from '../../../dev/simulators/tiss/demoTargets';
 import { PORTAL_LOGIN } from '../../../dev/testLogins';
@@ -105,6 +106,23 @@ it('sends nothing when the app returns from the background after runAt', async (
 
   await waitForStoredJob(job, { result: { reason: 'app_closed' }, refunded: true });
   expect(countBindingRequests()).toBe(0);
+});
+
+it('registers when the app is opened 19 s before runAt and its first request times out', async () => {
+  const { account, phone, job, moveJobs } = await startWithLocalJob();
+  phone.appState.setState({ status: 'background' });
+  await moveJobs([job]);
+  await waitForLogEntry(job, { step: 'device_check' });
+  const { clock, transport } = phone;
+  phone.transport = vi.fn(transport).mockImplementationOnce(async ({ timeoutMs }) => {
+    await clock.sleep(timeoutMs);
+    throw new PortalError('unreachable', `Request exceeded timeoutMs ${timeoutMs}`);
+  });
+
+  await clock.sleep(listJobs(account)[0].runAt - 19 * SECOND_MS - clock.getNowMs());
+  phone.appState.setState({ status: 'active' });
+
+  await waitForStoredJob(job, { result: { reason: 'registered' } });
 });
 
 it('reports a result that was reached offline when the network returns', async () => {

@@ -1,5 +1,7 @@
 import type { JobResult, RegistrationJob } from '@belfry/core/model/job';
 import type { Unsubscribe } from '@belfry/core/model/primitives';
+import type { PortalResult } from '@belfry/core/portal/PortalError';
+import { createDeadlineTransport } from '@belfry/core/registration/createDeadlineTransport';
 import type { JobRunner } from '@belfry/core/registration/JobRunner';
 import { runLocalJobs } from '@belfry/core/registration/runLocalJobs';
 import { SECOND_MS } from '@belfry/core/time/durations';
@@ -11,8 +13,8 @@ import { importPortals } from '../../university/imports/importQueue';
 import {
   holdPortal,
   readPortalSession,
+  runWithPortal,
   savePortalSession,
-  verifyPortalSession,
 } from '../../university/portalSessions';
 import { listJobs } from '../jobs';
 import { toConnectedPortal, type RegistrationConnection } from '../registrationConnections';
@@ -64,6 +66,21 @@ function createRunRecorder(account: AccountScope, jobs: RegistrationJob[]): RunR
   };
 }
 
+/** Renews the session if necessary. A slow portal gets only half of the time until the first job. */
+function verifySessionBeforeRun(
+  account: AccountScope,
+  connection: RegistrationConnection,
+  jobs: RegistrationJob[],
+): Promise<PortalResult<unknown>> {
+  const { clock } = account.services;
+  const { transport, runWithDeadline } = createDeadlineTransport(account.services.transport, clock);
+  const { verifySession } = connection.registrationPortal.signIn;
+  const firstRunAt = Math.min(...jobs.map((job) => job.runAt));
+  return runWithDeadline(Math.round((clock.getNowMs() + firstRunAt) / 2), () =>
+    runWithPortal(account, toConnectedPortal(connection), verifySession, transport),
+  );
+}
+
 /** Without a session it sends nothing, and the jobs stay open for a student who signs in again. */
 async function runWithSession(
   account: AccountScope,
@@ -72,7 +89,7 @@ async function runWithSession(
 ): Promise<void> {
   const { clock, transport } = account.services;
   const portal = toConnectedPortal(connection);
-  const verification = await verifyPortalSession(account, portal);
+  const verification = await verifySessionBeforeRun(account, connection, jobs);
   const session = await readPortalSession(account, portal);
   if (session === null || (!verification.ok && verification.failure === 'session_expired')) return;
 
