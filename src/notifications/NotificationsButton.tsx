@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { useReceivedNotifications } from './receivedNotifications';
 
 /** A header bell with an unread mark. */
-export function NotificationsButton({ isOnGradient }: { isOnGradient?: boolean }): ReactNode {
+export function NotificationsButton(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -18,13 +18,13 @@ export function NotificationsButton({ isOnGradient }: { isOnGradient?: boolean }
     <View>
       <IconButton
         icon="notifications-outline"
-        variant={isOnGradient ? 'onGradient' : 'outlined'}
+        variant="outlined"
         label={count > 0 ? t('notifications.titleWithUnread', { count }) : t('notifications.title')}
         onPress={() => navigation.navigate('Notifications')}
       />
       {count > 0 && (
         <View style={styles.mark}>
-          <Dot size={12} color={isOnGradient ? colors.onGradient : colors.danger} />
+          <Dot size={12} color={colors.danger} />
         </View>
       )}
     </View>

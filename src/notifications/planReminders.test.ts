@@ -142,6 +142,11 @@ describe('classes', () => {
       expect(listTimes(data)).toEqual(expectedTimes.map(parseJanuaryTime));
     },
   );
+
+  it('skips a cancelled class', () => {
+    const events = [createEvent('13T10:15', { cancelled: true })];
+    expect(listTimes({ events, preferences: { classes: true } })).toEqual([]);
+  });
 });
 
 describe('simultaneous reminders', () => {

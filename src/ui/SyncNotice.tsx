@@ -36,6 +36,7 @@ function UnsyncedBanner({
 
 /** Tells that changes to `documentKeys`, or any changes, have not reached the server. */
 export function SyncNotice({ documentKeys }: { documentKeys?: string[] }): ReactNode {
-  const { state, retry } = useSyncState(documentKeys);
-  return state !== 'synced' && <UnsyncedBanner hasFailed={state === 'failed'} onRetry={retry} />;
+  const { state, oldestEntryId, retry } = useSyncState(documentKeys);
+  if (state === 'synced') return null;
+  return <UnsyncedBanner key={oldestEntryId} hasFailed={state === 'failed'} onRetry={retry} />;
 }

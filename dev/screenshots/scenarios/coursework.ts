@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Preview } from '../Preview';
 import { connectUniversity } from '../steps/connectUniversity';
+import { waitForEmptyOutbox } from '../steps/waitForEmptyOutbox';
 
 const CHANGES_BY_TITLE: Record<string, CourseworkChange['kind']> = {
   'ER diagram': 'moved',
@@ -68,6 +69,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.capture('coursework-open');
   await captureFilters(preview);
 
+  await waitForEmptyOutbox(preview);
   await markChanges(preview, userId);
   await preview.waitForText(preview.t('coursework.changes.moved'));
   await captureDetail(preview);

@@ -3,6 +3,7 @@ import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 
 import type { Preview } from '../Preview';
 import { connectUniversity } from '../steps/connectUniversity';
+import { waitForEmptyOutbox } from '../steps/waitForEmptyOutbox';
 
 const SLOW_ROUND_TRIP_MS = 1000;
 
@@ -11,9 +12,7 @@ async function updateRecord(reference: DocumentReference, patch: object): Promis
 }
 
 async function deleteImportedCoursework(preview: Preview, userId: string): Promise<void> {
-  await preview.page.waitForFunction(
-    () => !Object.keys(localStorage).some((key) => key.includes('/outbox/')),
-  );
+  await waitForEmptyOutbox(preview);
   const { firestore } = preview.backend.services;
   const { docs } = await firestore.collection('coursework').where('userId', '==', userId).get();
   await Promise.all(docs.map(({ ref }) => updateRecord(ref, { deleted: true })));

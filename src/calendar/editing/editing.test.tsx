@@ -11,7 +11,7 @@ import {
   selectMenuItem,
   selectOption,
 } from '../../../test/support/interactions';
-import { launchSignedIn } from '../../../test/support/phone';
+import { closeApp, launchApp, launchSignedIn } from '../../../test/support/phone';
 import { createPhoneAt, launchWithTimetable } from '../../../test/support/timetable';
 
 const LECTURES = [12, 14].map((day) => ({
@@ -190,5 +190,51 @@ describe('an imported timetable', () => {
     await openLink(phone, 'belfry://events/unknown');
 
     expect(await screen.findByText('This event no longer exists')).toBeOnTheScreen();
+  });
+});
+
+describe('a storage failure', () => {
+  const TIMETABLE = { events: [getJanuaryTimes(12, '10:15', '11:45')] };
+
+  it('is reported for a write, which Retry then stores', async () => {
+    const { phone } = await launchWithTimetable(TIMETABLE);
+    const multiSet = jest.spyOn(phone.keyValueStore, 'multiSet');
+    multiSet.mockRejectedValue(new Error('Disk is full'));
+    await openTab('Calendar');
+    await selectOption('Month');
+    await screen.findByText(/Belfry can’t save on this phone/);
+    multiSet.mockRestore();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(screen.queryByText(/Belfry can’t save on this phone/)).toBeNull());
+  });
+
+  it('is reported for a corrupt value, and the other events stay', async () => {
+    const { student, phone } = await launchWithTimetable(TIMETABLE);
+    await closeApp();
+    await phone.setOnline(false);
+    await phone.keyValueStore.multiSet([[`account/${student.userId}/events/2027-02`, '{"ver']]);
+
+    await launchApp(phone);
+
+    expect(await screen.findByText(/Some saved data was damaged/)).toBeOnTheScreen();
+    expect(await screen.findByText('Linear Algebra')).toBeOnTheScreen();
+  });
+
+  it('shows the crash screen at a start, until Retry succeeds', async () => {
+    const { phone } = await launchWithTimetable(TIMETABLE);
+    await closeApp();
+    // React logs an error that reaches a boundary.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest
+      .spyOn(phone.keyValueStore, 'multiGet')
+      .mockRejectedValueOnce(new Error('Database is locked'));
+    await launchApp(phone);
+    await screen.findByText(/Belfry ran into a problem/);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Linear Algebra')).toBeOnTheScreen();
   });
 });
