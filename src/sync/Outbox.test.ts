@@ -120,3 +120,21 @@ it('sends an entry after a stop and a second start', async () => {
 
   expect(listSentPayloads()).toEqual(['first']);
 });
+
+it('sends an entry while another kind has a backlog', async () => {
+  const { outbox, enqueue, listSentPayloads } = await startOutbox();
+  const send = () => new Promise(() => {});
+  outbox.registerHandler({ kind: 'events', payloadSchema: z.null(), send });
+  outbox.enqueue(
+    Array.from({ length: 500 }, (_, index) => ({
+      kind: 'events',
+      documentKey: String(index),
+      payload: null,
+    })),
+  );
+
+  enqueue('a', 'post');
+  await vi.advanceTimersByTimeAsync(10);
+
+  expect(listSentPayloads()).toEqual(['post']);
+});

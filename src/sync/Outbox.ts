@@ -13,11 +13,13 @@ import {
   type OutboxHandler,
 } from './outboxEntry';
 
+/** Per kind, so that a post does not wait for a large import. */
 const MAX_IN_FLIGHT_COUNT = 200;
 const ENTRIES_PER_PARTITION = 200;
 
 interface RegisteredHandler {
   expiresAfterMs: number;
+  inFlightIds: Set<string>;
   send: (payload: unknown) => Promise<void>;
 }
 
@@ -25,7 +27,6 @@ interface RegisteredHandler {
 export class Outbox {
   readonly store: RecordStore<OutboxEntry>;
   private readonly handlers = new Map<string, RegisteredHandler>();
-  private readonly inFlightIds = new Set<string>();
   /** Still in `store`: removing a batch's entries together keeps a large import linear. */
   private readonly acknowledgedIds = new Set<string>();
   private nextSequence: number;
@@ -61,6 +62,7 @@ export class Outbox {
   registerHandler<Payload>(handler: OutboxHandler<Payload>): Unsubscribe {
     this.handlers.set(handler.kind, {
       expiresAfterMs: handler.expiresAfterMs ?? Infinity,
+      inFlightIds: new Set(),
       send: async (payload) => handler.send(handler.payloadSchema.parse(payload)),
     });
     this.scheduleSending(0);
@@ -114,10 +116,10 @@ export class Outbox {
     const entries = listSendableEntries(this.listEntries());
     for (const entry of entries) {
       const handler = this.handlers.get(entry.kind);
-      if (handler === undefined || this.inFlightIds.has(entry.id)) continue;
+      if (handler === undefined || handler.inFlightIds.has(entry.id)) continue;
       if (nowMs - entry.queuedAt >= handler.expiresAfterMs) {
         this.store.putRecords([{ ...entry, state: 'expired' }]);
-      } else if (isOnline && this.inFlightIds.size < MAX_IN_FLIGHT_COUNT) {
+      } else if (isOnline && handler.inFlightIds.size < MAX_IN_FLIGHT_COUNT) {
         void this.sendEntry(entry, handler);
       }
     }
@@ -126,7 +128,7 @@ export class Outbox {
   }
 
   private async sendEntry(entry: OutboxEntry, handler: RegisteredHandler): Promise<void> {
-    this.inFlightIds.add(entry.id);
+    handler.inFlightIds.add(entry.id);
     try {
       await handler.send(entry.payload);
       this.failureCount = 0;
@@ -139,6 +141,6 @@ export class Outbox {
       }
       this.scheduleSending(getBackoffMs(++this.failureCount));
     }
-    this.inFlightIds.delete(entry.id);
+    handler.inFlightIds.delete(entry.id);
   }
 }
