@@ -15,8 +15,9 @@ export function usePlanStatus(): { activePlan: Plan; description: string } {
   const activePlan = getActivePlan({ plan, planExpiresAt }, useNowMs());
 
   const name = t(`billing.plans.${plan}`);
-  if (planExpiresAt === null)
+  if (planExpiresAt === null) {
     return { activePlan, description: t('billing.status.plan', { name }) };
+  }
   const date = formatDate(getLocalDate(planExpiresAt, timeZone), 'shortWithYear');
   const key = activePlan === plan ? 'billing.status.until' : 'billing.status.ended';
   return { activePlan, description: t(key, { name, date }) };

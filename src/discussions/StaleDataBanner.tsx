@@ -9,10 +9,11 @@ import { Banner } from '../ui/Banner';
 export function StaleDataBanner({ status }: { status: LiveStatus }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <Banner tone="neutral" icon="cloud-offline-outline" message={t('discussions.offline')} />
     );
+  }
   if (status.error === null) return null;
   return (
     <Banner

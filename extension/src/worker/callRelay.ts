@@ -30,7 +30,8 @@ export async function callRelay(
   }).catch((cause: unknown) => {
     throw new RelayUnreachableError(`No response to action ${command.action}`, { cause });
   });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`Action ${command.action} failed with status ${response.status}`);
+  }
   return relayResponseSchema.parse(await response.json());
 }

@@ -54,8 +54,9 @@ export function redeemGrant(
     const nowMs = clock.getNowMs();
     // A renewal can arrive before its original purchase, which it then claims but does not grant.
     for (const document of [redemption, original]) {
-      if (document.get('userId') !== userId)
+      if (document.get('userId') !== userId) {
         transaction.set(document.ref, { userId }, { merge: true });
+      }
     }
     if (period !== null && improvesPlan(userSchema.parse(user.data()), period, nowMs)) {
       transaction.update(user.ref, { ...period });

@@ -13,8 +13,9 @@ export async function redeemReceipt(
 
   const { productId, expiresAt, ...transactionIds } = verified;
   const { plan, credits } = PRODUCT_CONTENTS[productId];
-  if (plan === null)
+  if (plan === null) {
     return redeemGrant(services, userId, { ...transactionIds, credits, period: null });
+  }
   if (expiresAt === null) throw new Error(`expiresAt must be a number for ${productId}, got null`);
   const period = { plan, planExpiresAt: expiresAt };
   return redeemGrant(services, userId, { ...transactionIds, credits, period });

@@ -25,8 +25,9 @@ export async function createRequest(
   origin: string,
 ): Promise<RelayResponse> {
   const nowMs = clock.getNowMs();
-  if (nowMs < (browser.lastRequestAt ?? 0) + MIN_REQUEST_INTERVAL_MS)
+  if (nowMs < (browser.lastRequestAt ?? 0) + MIN_REQUEST_INTERVAL_MS) {
     return { status: 'throttled' };
+  }
 
   const request: CodeRequest = {
     kind: 'request',

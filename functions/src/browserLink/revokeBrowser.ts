@@ -20,8 +20,9 @@ export async function revokeBrowser(
 ): Promise<null> {
   await firestore.runTransaction(async (transaction) => {
     const browser = await transaction.get(getBrowserReference(firestore, browserId));
-    if (browser.get('userId') === userId)
+    if (browser.get('userId') === userId) {
       await markBrowserRevoked(firestore, transaction, browserId);
+    }
   });
   return null;
 }

@@ -33,8 +33,9 @@ async function createSharedCourse(
   if (courseId === null) return;
   await firestore.runTransaction(async (transaction) => {
     const course = await transaction.get(firestore.doc(`courses/${courseId}`));
-    if (!course.exists)
+    if (!course.exists) {
       transaction.create(course.ref, { id: courseId, institutionId, code, title });
+    }
   });
 }
 

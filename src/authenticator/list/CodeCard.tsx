@@ -40,8 +40,9 @@ function DetailText({ text }: { text: string }): ReactNode {
 }
 
 function renderNote(t: TFunction, isCopied: boolean, nextCode: string | null): ReactNode {
-  if (isCopied)
+  if (isCopied) {
     return <Pill label={t('authenticator.list.copied')} tone="success" icon="checkmark" />;
+  }
   if (nextCode === null) return null;
   return <DetailText text={t('authenticator.list.next', { code: formatCode(nextCode) })} />;
 }

@@ -44,8 +44,9 @@ export async function sendPost(author: Reader, post: QueuedPost): Promise<void> 
     authorName: profile.displayName,
     createdAt: serverTimestamp(),
   });
-  if (post.threadId === null)
+  if (post.threadId === null) {
     batch.set(getResponseReference(author, post.id, 'follows'), { userId });
+  }
   await createOnce(reference, () => batch.commit());
 }
 
