@@ -52,6 +52,18 @@ describe('a portal that registers and then fails', () => {
     expect(countBindingRequests()).toBe(1);
   });
 
+  it('is not sent a second Banner submission after a lost response', async () => {
+    const { simulator, student, job, dispatchAt, countBindingRequests } = await startWithJob({
+      startSimulator: startBannerSimulator,
+    });
+    failBindingResponse(simulator, 'reset');
+
+    await dispatchAt(job.runAt - 2 * MINUTE_MS);
+
+    expect(await student.readOutcome(job)).toEqual(REGISTERED_ONCE);
+    expect(countBindingRequests()).toBe(1);
+  });
+
   it('gives an unknown result when the 500 ends the Banner session', async () => {
     const { simulator, student, job, dispatchAt } = await startWithJob({
       startSimulator: startBannerSimulator,
