@@ -33,21 +33,23 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       {leading}
-      <View style={styles.texts}>
-        <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
+      <View style={[styles.texts, value !== undefined && styles.textsWithValue]}>
+        <View style={styles.wrapping}>
+          <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="rowRegular" color="textSecondary" style={styles.wrapping}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="rowRegular" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {onPress && trailing === undefined && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -72,5 +74,13 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '55%' },
+  // A value that does not fit moves below the title, so that neither breaks inside a word.
+  textsWithValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
+  wrapping: { flexShrink: 1 },
 });

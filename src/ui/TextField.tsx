@@ -5,6 +5,7 @@ import { TextInput } from 'react-native-paper';
 
 import { createStyles } from '../theme/createStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
+import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -44,7 +45,6 @@ export function TextField({
       />
     ),
   };
-  const note = error ?? hint;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -55,7 +55,7 @@ export function TextField({
       <TextInput
         mode="outlined"
         accessibilityLabel={label}
-        accessibilityHint={note}
+        accessibilityHint={error ?? hint}
         error={error !== undefined}
         outlineStyle={styles.outline}
         style={[styles.input, style]}
@@ -63,16 +63,7 @@ export function TextField({
         {...secretProps}
         {...inputProps}
       />
-      {note ? (
-        <Text
-          aria-live="polite"
-          variant="secondary"
-          color={error === undefined ? 'textSecondary' : 'danger'}
-          style={styles.text}
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }
