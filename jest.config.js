@@ -1,21 +1,9 @@
+const { availableParallelism } = require('node:os');
+
 // With Expo's fetch, a Firebase Auth request never completes under Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULE_PACKAGES = [
-  '@date-fns',
-  '@firebase',
-  '@hookform',
-  '@noble',
-  '@scure',
-  '@shopify/flash-list',
-  'entities',
-  'firebase',
-  'ical.js',
-  'otpauth',
-  'pbf',
-  'react-error-boundary',
-  'set-cookie-parser',
-];
+const ES_MODULE_PACKAGES = ['@noble', '@scure', '@shopify/flash-list', 'entities', 'pbf'];
 
 function createProject(platform, testMatch) {
   const preset = `jest-expo/${platform}`;
@@ -36,6 +24,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core unused, which is half of a 2-core machine.
+  maxWorkers: Math.min(availableParallelism(), 3),
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.tsx']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { runChildCommand } from '../backend/childProcess';
 import { listMissingIndexes } from '../backend/listMissingIndexes';
 import { runCommand } from '../backend/runCommand';
@@ -8,6 +10,8 @@ import { createEnvironment, PROJECT_ID, TEST_PORT_BASE } from '../environment';
 runCommand(async (addCleanup) => {
   const pathFilters = process.argv.slice(2);
   const runnerArguments = pathFilters.length > 0 ? ['--passWithNoTests', ...pathFilters] : [];
+  // The emulator starts a process for each function, and Vitest one for each file.
+  process.env.NODE_COMPILE_CACHE = path.resolve('node_modules/.cache/node');
   const environment = createEnvironment(TEST_PORT_BASE);
   addCleanup(await startEmulators(environment));
 
