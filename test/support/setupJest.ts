@@ -29,3 +29,6 @@ globalThis.fetch = (url, options) => {
   headers.set('Connection', 'close');
   return sendRequest(url, { ...options, headers });
 };
+
+// React's development build captures a stack trace for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
