@@ -38,6 +38,7 @@ export function createTarget(properties = {}) {
     slots: [],
     studyCodeInput: 'none',
     requiresPin: false,
+    requiresLinkedSection: false,
     ...properties,
   };
 }

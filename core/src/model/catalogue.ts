@@ -35,5 +35,7 @@ export const registrationTargetSchema = z.object({
   /** `optional`: the portal asks only some students, and only after the opening. */
   studyCodeInput: z.enum(['none', 'optional']),
   requiresPin: z.boolean(),
+  /** The portal accepts the section only in one submission with another, such as its lab. */
+  requiresLinkedSection: z.boolean(),
 });
 export type RegistrationTarget = z.infer<typeof registrationTargetSchema>;

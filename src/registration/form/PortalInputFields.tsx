@@ -5,6 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../account/formatter';
+import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
 import { FieldNote } from '../../ui/FieldNote';
 import { FormTextField } from '../../ui/FormTextField';
@@ -37,13 +38,16 @@ function SlotField({ form: { control }, slots }: { form: JobForm; slots: TimeRan
   );
 }
 
-/** The exam slot and the PIN, where the target requires them. */
+/** The exam slot, the PIN and a linked section, where the target requires them. */
 export function RequiredInputFields({ form }: { form: JobForm }): ReactNode {
   const { t } = useTranslation();
   const target = useWatch({ control: form.control, name: 'target' });
   if (target === null) return null;
   return (
     <>
+      {target.requiresLinkedSection && (
+        <Banner tone="warning" icon="link-outline" message={t('registration.form.linkedSection')} />
+      )}
       {target.slots.length > 0 && <SlotField form={form} slots={target.slots} />}
       {target.requiresPin && (
         <FormTextField

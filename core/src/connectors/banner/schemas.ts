@@ -52,6 +52,7 @@ const sectionSchema = sectionBaseSchema.extend({
   seatsAvailable: z.number().nullable(),
   waitCount: z.number().nullish(),
   crossListAvailable: z.number().nullish(),
+  isSectionLinked: z.boolean().nullish(),
   meetingsFaculty: z.array(z.object({ meetingTime: meetingTimeSchema })),
 });
 export type Section = z.infer<typeof sectionSchema>;

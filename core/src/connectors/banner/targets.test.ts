@@ -54,6 +54,16 @@ it.for([
   expect(await findTarget(context, DEMO_TARGETS.open)).toMatchObject({ requiresPin });
 });
 
+it.for([
+  ['linkedLecture', true],
+  ['open', false],
+])(
+  'reports %s with requiresLinkedSection %s',
+  async ([name, requiresLinkedSection], { context }) => {
+    expect(await findTarget(context, DEMO_TARGETS[name])).toMatchObject({ requiresLinkedSection });
+  },
+);
+
 it('marks a section in which the student has a seat', async ({ context }) => {
   expect(await findTarget(context, '202720:CS:240:30342')).toMatchObject({
     enrolment: 'registered',

@@ -73,6 +73,7 @@ async function fetchTargets(
     slots: [],
     studyCodeInput: 'none',
     requiresPin,
+    requiresLinkedSection: section.isSectionLinked ?? false,
   }));
 }
 

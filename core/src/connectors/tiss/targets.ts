@@ -36,6 +36,7 @@ function toTarget(match: OptionMatch, timeZone: string): RegistrationTarget {
     enrolment: status === 'registered' || status === 'waiting_list' ? status : 'none',
     studyCodeInput: 'optional',
     requiresPin: false,
+    requiresLinkedSection: false,
   };
 }
 
