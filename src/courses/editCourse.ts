@@ -1,6 +1,7 @@
 import { selectLeastUsedColor } from '@belfry/core/import/mergeCourses';
 import type { CourseFields } from '@belfry/core/model/course';
 import { MAX_TITLE_LENGTH } from '@belfry/core/model/limits';
+import { hasMaxLength } from '@belfry/core/model/textLength';
 import { resolveFields } from '@belfry/core/model/recordPatch';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
@@ -21,7 +22,7 @@ export function createCourseFormSchema(
   t: TFunction,
 ): z.ZodType<CourseFormValues, CourseFormValues> {
   const createTextSchema = (maxLength: number): z.ZodString =>
-    z.string().trim().max(maxLength, t('courses.form.tooLong', { maxLength }));
+    z.string().trim().refine(hasMaxLength(maxLength), t('courses.form.tooLong', { maxLength }));
   return z.object({
     title: createTextSchema(MAX_TITLE_LENGTH).min(1, t('courses.form.titleRequired')),
     code: createTextSchema(MAX_TITLE_LENGTH),

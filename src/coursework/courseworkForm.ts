@@ -1,5 +1,6 @@
 import { courseworkRecordSchema, type CourseworkFields } from '@belfry/core/model/coursework';
 import { MAX_TITLE_LENGTH } from '@belfry/core/model/limits';
+import { hasMaxLength } from '@belfry/core/model/textLength';
 import { DAY_MS, MINUTE_MS } from '@belfry/core/time/durations';
 import { addLocalDays, getLocalDate } from '@belfry/core/time/localDate';
 import { toEpochMs, toWallTimeMs } from '@belfry/core/time/wallTime';
@@ -23,7 +24,10 @@ export function createCourseworkFormSchema(
       .string()
       .trim()
       .min(1, t('coursework.form.titleRequired'))
-      .max(MAX_TITLE_LENGTH, t('coursework.form.titleTooLong', { maxLength: MAX_TITLE_LENGTH })),
+      .refine(
+        hasMaxLength(MAX_TITLE_LENGTH),
+        t('coursework.form.titleTooLong', { maxLength: MAX_TITLE_LENGTH }),
+      ),
     hasDeadline: z.boolean(),
     dueWallTimeMs: z.number(),
   });

@@ -1,5 +1,6 @@
 import type { EventFields } from '@belfry/core/model/event';
 import { MAX_TITLE_LENGTH } from '@belfry/core/model/limits';
+import { hasMaxLength } from '@belfry/core/model/textLength';
 import { DAY_MS, WEEK_MS } from '@belfry/core/time/durations';
 import { getMidnightMs } from '@belfry/core/time/wallTime';
 import type { TFunction } from 'i18next';
@@ -57,7 +58,10 @@ export function createEventFormSchema(
   const text = z
     .string()
     .trim()
-    .max(MAX_TITLE_LENGTH, t('calendar.form.errors.tooLong', { count: MAX_TITLE_LENGTH }));
+    .refine(
+      hasMaxLength(MAX_TITLE_LENGTH),
+      t('calendar.form.errors.tooLong', { count: MAX_TITLE_LENGTH }),
+    );
   return z
     .object({
       title: text,
