@@ -3,7 +3,14 @@ const { availableParallelism } = require('node:os');
 // With Expo's fetch, a Firebase Auth request never completes under Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULE_PACKAGES = ['@noble', '@scure', '@shopify/flash-list', 'entities', 'pbf'];
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  '@scure',
+  '@shopify/flash-list',
+  'entities',
+  'otpauth',
+  'pbf',
+];
 
 function createProject(platform, testMatch) {
   const preset = `jest-expo/${platform}`;

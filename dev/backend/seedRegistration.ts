@@ -1,9 +1,9 @@
-import { getConnectionId, type Connection } from '@belfry/core/model/connection';
 import type { Institution, Portal } from '@belfry/core/model/institution';
 import { DEFAULT_PREFERENCES, type User } from '@belfry/core/model/user';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { addLedgerEntry } from '../../functions/src/billing/addLedgerEntry';
+import { createConnectionRecord } from '../seed/records';
 import { CAMPUS_TIME_ZONE } from '../simulators/banner/demoTerms';
 import { TISS_TIME_ZONE } from '../simulators/tiss/portalTime';
 
@@ -48,19 +48,9 @@ export async function seedConnectedUser(
     createdAt: 0,
     preferences: DEFAULT_PREFERENCES,
   };
-  const connection: Connection = {
-    id: getConnectionId(userId, institution.id),
-    userId,
-    deleted: false,
-    institutionId: institution.id,
-    institution,
-    isListed: true,
-    portalLanguage: 'en',
-    portals: {},
+  const connection = createConnectionRecord(userId, institution, {
     automationNoticeAccepted: true,
-    serverAuthorized: false,
-    serverSession: null,
-  };
+  });
   await firestore.runTransaction(async (transaction) => {
     transaction.create(firestore.doc(`users/${userId}`), user);
     transaction.create(firestore.doc(`connections/${connection.id}`), connection);

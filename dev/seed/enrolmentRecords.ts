@@ -1,8 +1,10 @@
 import { mergeCourses } from '@belfry/core/import/mergeCourses';
-import { getConnectionId, type Connection } from '@belfry/core/model/connection';
+import type { Connection } from '@belfry/core/model/connection';
 import type { CourseRecord } from '@belfry/core/model/course';
 import type { Institution } from '@belfry/core/model/institution';
 import { getSourceId } from '@belfry/core/model/syncedRecord';
+
+import { createConnectionRecord } from './records';
 
 export interface Enrolment {
   userId: string;
@@ -33,18 +35,6 @@ export function createEnrolmentRecords({
   );
   return {
     courses: changes.flatMap((change) => (change.kind === 'create' ? [change.record] : [])),
-    connection: {
-      id: getConnectionId(userId, institutionId),
-      userId,
-      deleted: false,
-      institutionId,
-      institution,
-      isListed: true,
-      portalLanguage: 'en',
-      portals: {},
-      automationNoticeAccepted: false,
-      serverAuthorized: false,
-      serverSession: null,
-    },
+    connection: createConnectionRecord(userId, institution),
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createCourseRecord, createEventRecord } from '../../test/support/records';
+import { createCourseRecord, createEventRecord } from '../../dev/seed/records';
 import { selectEvents } from './events';
 
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));

@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listUserDocuments } from '../../test/support/backend';
-import { findCheckbox, launchCoursework, queryCheckbox } from '../../test/support/courseworkApp';
-import { parseJanuaryTime } from '../../test/support/courseworkViews';
-import { enterText, openLink, pressButton, selectOption } from '../../test/support/interactions';
 import {
   createAttendanceRecord,
   createCourseRecord,
   createCourseworkRecord,
   createEventRecord,
-} from '../../test/support/records';
+} from '../../dev/seed/records';
+import { listUserDocuments } from '../../test/support/backend';
+import { findCheckbox, launchCoursework, queryCheckbox } from '../../test/support/courseworkApp';
+import { parseJanuaryTime } from '../../test/support/courseworkViews';
+import { enterText, openLink, pressButton, selectOption } from '../../test/support/interactions';
 
 function createCourseRecords(userId) {
   const course = createCourseRecord(userId);

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createCourseRecord, createCourseworkRecord } from '../../dev/seed/records';
 import { listUserDocuments, readDocument } from '../../test/support/backend';
 import {
   findCheckbox,
@@ -16,7 +17,6 @@ import {
   pressButton,
   selectOption,
 } from '../../test/support/interactions';
-import { createCourseRecord, createCourseworkRecord } from '../../test/support/records';
 import { launchConnected } from '../../test/support/university';
 import * as courseworkModule from './coursework';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { createCourseRecord, createCourseworkRecord } from '../../dev/seed/records';
 import { parseJanuaryTime, resolveRecords } from '../../test/support/courseworkViews';
-import { createCourseRecord, createCourseworkRecord } from '../../test/support/records';
 import { filterByCourse, groupByStatus, listCourseworkEntries } from './listCourseworkEntries';
 
 const NOW_MS = parseJanuaryTime('12T10:42');

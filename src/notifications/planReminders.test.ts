@@ -2,15 +2,15 @@ import { DEFAULT_PREFERENCES } from '@belfry/core/model/user';
 import { describe, expect, it } from 'vitest';
 
 import {
+  createCourseRecord,
+  createCourseworkRecord,
+  createEventRecord,
+} from '../../dev/seed/records';
+import {
   createTextContext,
   parseJanuaryTime,
   resolveRecords,
 } from '../../test/support/courseworkViews';
-import {
-  createCourseRecord,
-  createCourseworkRecord,
-  createEventRecord,
-} from '../../test/support/records';
 import { planReminders } from './planReminders';
 import { isObsoleteReminder, listReminderCauses } from './reminderCauses';
 

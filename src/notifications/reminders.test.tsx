@@ -2,6 +2,7 @@ import { DAY_MS } from '@belfry/core/time/durations';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
+import { createCourseworkRecord, createEventRecord } from '../../dev/seed/records';
 import { writeDocument, writeRecord } from '../../test/support/backend';
 import {
   createPhoneWithFixedClock,
@@ -12,7 +13,6 @@ import {
 import { parseJanuaryTime } from '../../test/support/courseworkViews';
 import { openLink, openTab, pressButton } from '../../test/support/interactions';
 import { restartApp } from '../../test/support/phone';
-import { createCourseworkRecord, createEventRecord } from '../../test/support/records';
 
 function createDeadlineRecords(userId) {
   const fields = { title: 'Essay', dueAt: parseJanuaryTime('15T18:00') };

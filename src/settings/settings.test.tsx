@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@belfry/core/time/durations';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteDoc, doc } from 'firebase/firestore';
 
+import { createCourseworkRecord, createEventRecord } from '../../dev/seed/records';
 import { createFakePlatformSignIn } from '../../dev/fakes/fakePlatformSignIn';
 import {
   adminFirestore,
@@ -27,7 +28,6 @@ import {
   signIn,
   skipOnboarding,
 } from '../../test/support/phone';
-import { createCourseworkRecord, createEventRecord } from '../../test/support/records';
 import { ConfigurationNotice } from '../app/ConfigurationNotice';
 import { getDeviceId } from '../registration/local/deviceId';
 import { ScopedStorage } from '../storage/ScopedStorage';

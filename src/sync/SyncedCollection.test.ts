@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@belfry/core/time/durations';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { createEventRecord } from '../../dev/seed/records';
 import { createHeadlessPhone, openAccountScope } from '../../test/support/headlessPhone';
-import { createEventRecord } from '../../test/support/records';
 import { createStudent, readDocument, serverServices } from '../../test/support/server';
 import { getEventCollection } from '../calendar/eventCollection';
 import { combineUnsubscribes } from '../services/combineUnsubscribes';

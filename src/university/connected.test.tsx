@@ -2,12 +2,12 @@ import { HOUR_MS } from '@belfry/core/time/durations';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { createConnectionRecord, createCourseworkRecord } from '../../dev/seed/records';
 import { PORTAL_LOGIN } from '../../dev/testLogins';
 import { createStudent, readDocument, writeRecord } from '../../test/support/backend';
 import { openLink, pressButton } from '../../test/support/interactions';
 import { launchBot, LOCAL_LEAD_TIME_MS, moveJob, scheduleLocalJob } from '../../test/support/jobs';
 import { closeApp, launchSignedIn, restartApp } from '../../test/support/phone';
-import { createConnectionRecord, createCourseworkRecord } from '../../test/support/records';
 import {
   connectUniversity,
   enterPortalPassword,

@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { DAY_MS } from '@belfry/core/time/durations';
 import { describe, expect, it } from 'vitest';
 
+import { createCourseRecord, createEventRecord } from '../../dev/seed/records';
 import {
   createTextContext,
   parseJanuaryTime,
   resolveRecords,
 } from '../../test/support/courseworkViews';
-import { createCourseRecord, createEventRecord } from '../../test/support/records';
 import { widgetTimelineSchema } from '../services/widget';
 import { createScheduleTimeline } from './createScheduleTimeline';
 import { selectCurrentEntry } from './widgetTimeline';

@@ -21,7 +21,7 @@ import {
   createCourseRecord,
   createCourseworkRecord,
   createEventRecord,
-} from '../support/records';
+} from '../../dev/seed/records';
 import { createDeletedUser, createUser, signedOutFirestore } from '../support/rules';
 
 const owner = await createUser();

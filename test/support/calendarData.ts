@@ -1,5 +1,5 @@
+import { createEventRecord } from '../../dev/seed/records';
 import { resolveEvent } from '../../src/calendar/events';
-import { createEventRecord } from './records';
 
 /** `start` and `end` are ISO 8601 instants. */
 export function parseTimes(start, end) {

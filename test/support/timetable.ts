@@ -1,14 +1,14 @@
 import { systemClock } from '@belfry/core/time/clock';
 import { screen } from '@testing-library/react-native';
 
-import { createStudent, writeRecord } from './backend';
-import { createPhone, launchSignedIn } from './phone';
 import {
   createConnectionRecord,
   createCourseRecord,
   createCourseworkRecord,
   createEventRecord,
-} from './records';
+} from '../../dev/seed/records';
+import { createStudent, writeRecord } from './backend';
+import { createPhone, launchSignedIn } from './phone';
 
 const INSTITUTION = {
   id: 'vienna',

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { createEventRecord } from '../../../dev/seed/records';
 import { getJanuaryTimes, parseTimes } from '../../../test/support/calendarData';
-import { createEventRecord } from '../../../test/support/records';
 import { planEventCreation, planEventEdit } from './eventChanges';
 import { createBlankFields, toFormValues } from './eventForm';
 

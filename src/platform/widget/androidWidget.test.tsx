@@ -1,11 +1,11 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
+import { createEventRecord } from '../../../dev/seed/records';
 import {
   createTextContext,
   parseJanuaryTime,
   resolveRecords,
 } from '../../../test/support/courseworkViews';
-import { createEventRecord } from '../../../test/support/records';
 import { createScheduleTimeline } from '../../widget/createScheduleTimeline';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
