@@ -1,5 +1,5 @@
 import type { Institution, Portal } from '@belfry/core/model/institution';
-import { DEFAULT_PREFERENCES, type User } from '@belfry/core/model/user';
+import { createInitialUser, type User } from '@belfry/core/model/user';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { addLedgerEntry } from '../../functions/src/billing/addLedgerEntry';
@@ -37,17 +37,7 @@ export async function seedConnectedUser(
   institution: Institution,
   { id: userId, credits }: Pick<User, 'id' | 'credits'>,
 ): Promise<string> {
-  const user: User = {
-    id: userId,
-    email: `${userId}@belfry.test`,
-    displayName: 'Student',
-    plan: 'free',
-    planExpiresAt: null,
-    credits: 0,
-    locale: 'en',
-    createdAt: 0,
-    preferences: DEFAULT_PREFERENCES,
-  };
+  const user = createInitialUser(userId);
   const connection = createConnectionRecord(userId, institution, {
     automationNoticeAccepted: true,
   });

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 import { applyPatch, type RecordPatch } from '@belfry/core/model/recordPatch';
-import { DEFAULT_PREFERENCES, userSchema, type User } from '@belfry/core/model/user';
+import { createInitialUser, userSchema, type User } from '@belfry/core/model/user';
 import { doc, updateDoc } from 'firebase/firestore';
 import { z } from 'zod';
 import { useStore } from 'zustand';
@@ -17,17 +17,7 @@ export const getProfileStore = memoizeByScope((account: AccountScope) =>
   createValueStore(account.storage, {
     key: 'profile',
     schema: userSchema,
-    initialState: {
-      id: account.userId,
-      email: '',
-      displayName: '',
-      plan: 'free',
-      planExpiresAt: null,
-      credits: 0,
-      locale: 'en',
-      createdAt: 0,
-      preferences: DEFAULT_PREFERENCES,
-    },
+    initialState: createInitialUser(account.userId),
   }),
 );
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_PREFERENCES } from '@belfry/core/model/user';
+import { createInitialUser } from '@belfry/core/model/user';
 import { DAY_MS } from '@belfry/core/time/durations';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
@@ -60,15 +60,10 @@ export async function createStudent({ displayName = 'Student', credits = 0, plan
   const login = { email: `${randomUUID()}@belfry.test`, password: 'test-password' };
   const userId = await createAuthUser(login);
   await writeDocument(`users/${userId}`, {
-    id: userId,
-    email: login.email,
-    displayName,
+    ...createInitialUser(userId, { email: login.email, displayName, createdAt: Date.now() }),
     plan,
     planExpiresAt: plan === 'free' ? null : Date.now() + 30 * DAY_MS,
     credits,
-    locale: 'en',
-    createdAt: Date.now(),
-    preferences: DEFAULT_PREFERENCES,
   });
   if (credits > 0) {
     const entry = { id: userId, userId, delta: credits, reason: 'purchase', jobId: null };

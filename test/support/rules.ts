@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { DEFAULT_PREFERENCES } from '@belfry/core/model/user';
+import { createInitialUser } from '@belfry/core/model/user';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
@@ -33,16 +33,9 @@ export function createDeletedUser() {
 
 export async function createUser(displayName = 'Student') {
   const user = createDeletedUser();
-  await seedDocument(`users/${user.userId}`, {
-    id: user.userId,
-    email: `${user.userId}@belfry.test`,
-    displayName,
-    plan: 'free',
-    planExpiresAt: null,
-    credits: 0,
-    locale: 'en',
-    createdAt: 0,
-    preferences: DEFAULT_PREFERENCES,
-  });
+  await seedDocument(
+    `users/${user.userId}`,
+    createInitialUser(user.userId, { email: `${user.userId}@belfry.test`, displayName }),
+  );
   return user;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { jobKindSchema } from './job';
 import { epochMsSchema, timeRangeSchema } from './primitives';
 
-export const catalogueCourseSchema = z.object({
+const catalogueCourseSchema = z.object({
   externalId: z.string(),
   code: z.string(),
   title: z.string(),

@@ -4,7 +4,7 @@ import { institutionSchema } from './institution';
 import { epochMsSchema, languageSchema } from './primitives';
 import { syncedRecordSchema } from './syncedRecord';
 
-export const portalStateSchema = z.object({
+const portalStateSchema = z.object({
   status: z.enum(['active', 'expired', 'revoked']),
   /** The last successful request plus the portal's idle timeout; null without an idle timeout. */
   sessionExpiresAt: epochMsSchema.nullable(),

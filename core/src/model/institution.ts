@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const portalSchema = z.object({
+const portalSchema = z.object({
   /** A key of the connector registry. An institution has at most one portal of each kind. */
   kind: z.string(),
   /** Without a trailing slash; it can contain a path. */

@@ -8,7 +8,7 @@ import type { NotificationCategory, NotificationPreferences } from './user';
 const basePayloadSchema = z.object({ id: z.string() });
 
 /** A payload holds codes and names only; the app translates it. */
-export const pushPayloadSchema = z.discriminatedUnion('type', [
+const pushPayloadSchema = z.discriminatedUnion('type', [
   basePayloadSchema.extend({
     type: z.enum(['job_result', 'job_check_failed']),
     jobId: z.string(),

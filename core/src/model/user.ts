@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH } from './limits';
 import { epochMsSchema, languageSchema } from './primitives';
 
-export const planSchema = z.enum(['free', 'lite', 'pro']);
+const planSchema = z.enum(['free', 'lite', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
 
 const notificationPreferencesSchema = z.object({
@@ -46,6 +46,25 @@ export const DEFAULT_PREFERENCES: User['preferences'] = {
     classes: false,
   },
 };
+
+/** A profile on the Free plan, without credits. */
+export function createInitialUser(
+  id: string,
+  details: Partial<Pick<User, 'email' | 'displayName' | 'locale' | 'createdAt'>> = {},
+): User {
+  return {
+    id,
+    email: '',
+    displayName: '',
+    plan: 'free',
+    planExpiresAt: null,
+    credits: 0,
+    locale: 'en',
+    createdAt: 0,
+    preferences: DEFAULT_PREFERENCES,
+    ...details,
+  };
+}
 
 /** A plan past `planExpiresAt` counts as Free. */
 export function getActivePlan(user: Pick<User, 'plan' | 'planExpiresAt'>, nowMs: number): Plan {

@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES, type User } from '@belfry/core/model/user';
+import { createInitialUser, type User } from '@belfry/core/model/user';
 import { HttpsError } from 'firebase-functions/https';
 
 import type { ServerServices } from '../ServerServices';
@@ -12,16 +12,11 @@ export async function createProfile(
   const authUser = await auth.getUser(userId);
   if (authUser.disabled) throw new HttpsError('permission-denied', `User ${userId} is disabled`);
 
-  const user: User = {
+  const user = createInitialUser(userId, {
     ...profile,
-    id: userId,
     email: authUser.email ?? '',
-    plan: 'free',
-    planExpiresAt: null,
-    credits: 0,
     createdAt: clock.getNowMs(),
-    preferences: DEFAULT_PREFERENCES,
-  };
+  });
   await firestore.runTransaction(async (transaction) => {
     const existing = await transaction.get(firestore.doc(`users/${userId}`));
     if (!existing.exists) transaction.create(existing.ref, user);

@@ -43,7 +43,7 @@ export function formatMeeting(formatter: Formatter, meeting: TimeRange): string 
 }
 
 /** The date of a single meeting; otherwise the weekly pattern, such as "Mon, Wed 14:00 – 16:00". */
-export function formatMeetings(formatter: Formatter, meetings: TimeRange[]): string | null {
+function formatMeetings(formatter: Formatter, meetings: TimeRange[]): string | null {
   if (meetings[0] === undefined) return null;
   if (meetings.length === 1) return formatMeeting(formatter, meetings[0]);
 

@@ -14,7 +14,7 @@ import { saveTerm } from './registrationSteps';
 import { fetchPage, postForm } from './requests';
 import type { Section } from './schemas';
 
-export function parseStatusLines(html: string): string[] {
+function parseStatusLines(html: string): string[] {
   return parse(html)
     .querySelectorAll('.inline-display')
     .map((line) => line.text);
