@@ -18,7 +18,7 @@ function createThemeCss(): string {
   return `:root {\n  color-scheme: light dark;\n${variables.join('')}}\n`;
 }
 
-/** Writes the unpacked Chrome extension. */
+/** Writes the unpacked Chrome extension. It is not minified, because the release check reads its modules. */
 export function bundleExtension({ relayUrl, outputDirectory }: ExtensionOptions): void {
   cpSync('extension/public', outputDirectory, { recursive: true });
   writeFileSync(path.join(outputDirectory, 'theme.css'), createThemeCss());
@@ -31,7 +31,6 @@ export function bundleExtension({ relayUrl, outputDirectory }: ExtensionOptions)
     },
     outdir: outputDirectory,
     bundle: true,
-    minify: true,
     loader: { '.ttf': 'file' },
     define: { RELAY_URL: JSON.stringify(relayUrl) },
     logLevel: 'warning',
