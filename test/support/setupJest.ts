@@ -32,3 +32,6 @@ globalThis.fetch = (url, options) => {
 
 // React's development build captures a stack trace for each element, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
+
+// The Firestore emulator sometimes corrupts a gRPC listen stream, which stalls its client for a minute.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
