@@ -33,5 +33,5 @@ globalThis.fetch = (url, options) => {
 // React's development build captures a stack trace for each element, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
 
-// The Firestore emulator sometimes corrupts a gRPC listen stream, which stalls its client for a minute.
+// The Firestore emulator sometimes corrupts a client's listen stream; see docs/testing.md.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
