@@ -15,12 +15,10 @@ import { ACCOUNT_TASKS } from './accountTasks';
 
 /** Loads what the first screen needs. It sends no network request. */
 export async function loadDevice(services: Services, i18n: i18n): Promise<DeviceScope> {
+  // The fonts come first, because the crash notice needs them if the storage fails to open.
+  await loadFonts();
   const device = { services, i18n, storage: await ScopedStorage.open(services, 'device/') };
-  await Promise.all([
-    loadFonts(),
-    restoreAccount(device),
-    i18n.changeLanguage(getAppLanguage(device)),
-  ]);
+  await Promise.all([restoreAccount(device), i18n.changeLanguage(getAppLanguage(device))]);
   return device;
 }
 

@@ -5,7 +5,7 @@ import { isTimedEvent, type CalendarEvent } from './events';
 
 export type Occurrence = Pick<EventFields, 'allDay' | 'startsAt' | 'endsAt'>;
 
-function intersects(first: TimeRange, second: TimeRange): boolean {
+function doRangesIntersect(first: TimeRange, second: TimeRange): boolean {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
 }
 
@@ -14,6 +14,8 @@ export function findOverlaps(events: CalendarEvent[], occurrences: Occurrence[])
   const ranges = occurrences.filter(isTimedEvent);
   return events.filter(
     (event) =>
-      !event.cancelled && isTimedEvent(event) && ranges.some((range) => intersects(event, range)),
+      !event.cancelled &&
+      isTimedEvent(event) &&
+      ranges.some((range) => doRangesIntersect(event, range)),
   );
 }
