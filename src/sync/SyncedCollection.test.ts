@@ -137,6 +137,18 @@ describe('two phones', () => {
     );
   });
 
+  it("hold the other phone's edit once a restarted phone is current", async () => {
+    const { first, second, event } = await startTwoPhonesWithEvent();
+    await second.close();
+    first.events.update(event.id, { 'overrides.room': 'HS 1' });
+    await waitForEmptyOutbox(first);
+
+    const restarted = await startApp(second.phone);
+    await restarted.events.waitUntilCurrent(30_000);
+
+    expect(restarted.events.find(event.id).overrides).toEqual({ room: 'HS 1' });
+  });
+
   it('keep a deletion although the other phone edited the record offline', async () => {
     const { first, second, event } = await startTwoPhonesWithEvent();
     await second.phone.setOnline(false);

@@ -13,7 +13,7 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { z } from 'zod';
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { combineUnsubscribes } from '../services/combineUnsubscribes';
 import type { AccountScope } from '../services/scopes';
@@ -26,6 +26,7 @@ import { createValueStore } from '../storage/createValueStore';
 import { createRecordHandler, recordWriteSchema, type RecordWrite } from './createRecordHandler';
 import { listenToQuery } from './listeners';
 import { pauseDuringBacklog } from './pauseDuringBacklog';
+import { waitForState } from './waitForState';
 
 /** `updatedAt` is the time of the request, so concurrent writes can commit in another order. */
 const MAX_COMMIT_DELAY_MS = MINUTE_MS;
@@ -43,6 +44,7 @@ export class SyncedCollection<Value extends SyncedRecord> {
   /** Includes tombstones. */
   readonly store: RecordStore<Value>;
   private readonly pullState: StoreApi<z.infer<typeof pullStateSchema>>;
+  private readonly listenerState = createStore(() => ({ isCurrent: false }));
   private newestUpdatedAt: number;
 
   constructor(
@@ -109,14 +111,13 @@ export class SyncedCollection<Value extends SyncedRecord> {
   }
 
   /** Resolves once this phone has pulled the collection, in this run or an earlier one. */
-  async waitForFirstPull(): Promise<void> {
-    if (this.pullState.getState().cursorMs !== null) return;
-    await new Promise<void>((resolve) => {
-      const unsubscribe = this.pullState.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
+  waitForFirstPull(): Promise<void> {
+    return waitForState(this.pullState, ({ cursorMs }) => cursorMs !== null);
+  }
+
+  /** Resolves when the listener has caught up with the server, or after `timeoutMs`. */
+  waitUntilCurrent(timeoutMs: number): Promise<void> {
+    return waitForState(this.listenerState, ({ isCurrent }) => isCurrent, timeoutMs);
   }
 
   private listenToChanges(reference: CollectionReference): Unsubscribe {
@@ -145,6 +146,7 @@ export class SyncedCollection<Value extends SyncedRecord> {
     }
     if (pulledRecords.size > 0) this.storePulledRecords(pulledRecords);
     if (!snapshot.metadata.fromCache) this.advanceCursor(snapshot);
+    this.listenerState.setState({ isCurrent: !snapshot.metadata.fromCache });
   }
 
   private advanceCursor({ metadata }: QuerySnapshot): void {

@@ -11,6 +11,9 @@ import { isCalendarKind, type ConnectedPortal } from '../connectedPortal';
 import { getConnectionCollection } from '../connectionCollection';
 import { isStillConnected, updateSyncedState } from '../sessions/portalStates';
 
+/** Past this, Firestore is unreachable, which must not freeze the timetable. */
+const PULL_TIMEOUT_MS = 30_000;
+
 /** A merge without the pulled records would create them again, without the student's edits. */
 export async function waitForFirstPulls(account: AccountScope): Promise<void> {
   await Promise.all([
@@ -18,6 +21,15 @@ export async function waitForFirstPulls(account: AccountScope): Promise<void> {
     getCourseCollection(account).waitForFirstPull(),
     getEventCollection(account).waitForFirstPull(),
     getCourseworkCollection(account).waitForFirstPull(),
+  ]);
+}
+
+/** A merge into outdated records would repeat a source's change, and undo the edits made since. */
+export async function waitForCurrentRecords(account: AccountScope): Promise<void> {
+  await Promise.all([
+    getCourseCollection(account).waitUntilCurrent(PULL_TIMEOUT_MS),
+    getEventCollection(account).waitUntilCurrent(PULL_TIMEOUT_MS),
+    getCourseworkCollection(account).waitUntilCurrent(PULL_TIMEOUT_MS),
   ]);
 }
 

@@ -10,7 +10,7 @@ import { createSerialQueue } from '../createSerialQueue';
 import { runWithPortal } from '../portalSessions';
 import { canWorkOnPortal, isHeldForRegistration } from '../sessions/portalHolds';
 import { findLocalState, updateLocalState } from '../sessions/portalStates';
-import { applySnapshot, waitForFirstPulls } from './applySnapshot';
+import { applySnapshot, waitForCurrentRecords, waitForFirstPulls } from './applySnapshot';
 import { canImport } from './importSchedule';
 
 /** The queued and running imports, by portal key. */
@@ -49,6 +49,7 @@ async function runImport(account: AccountScope, queuedTarget: ConnectedPortal): 
     (context) => getConnector(target.portal).fetchSnapshot(context, range),
     createAbortableTransport(account.services.transport, isAborted),
   );
+  if (result.ok) await waitForCurrentRecords(account);
   // A merge blocks the JavaScript thread, which would delay the registration's timers.
   if (isAborted()) return;
   // Closing the app, losing the network or opening the browser is no failure of the portal.
