@@ -25,7 +25,7 @@ export interface Connector {
   displayName: string;
   /** Absent for a portal without a browser session. */
   signIn?: SignInConnector;
-  /** Reads the events that overlap `range`, and all current courses and coursework. */
+  /** Reads at least the events that overlap `range`, and all current courses and coursework. */
   fetchSnapshot: (context: PortalContext, range: TimeRange) => Promise<PortalSnapshot>;
   registration?: RegistrationConnector;
 }

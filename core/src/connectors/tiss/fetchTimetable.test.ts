@@ -2,22 +2,21 @@ import { describe, expect, it } from 'vitest';
 
 import { TISS_DEMO_TARGETS } from '../../../../dev/simulators/tiss/demoTargets';
 import { startTissTest } from '../../../../dev/simulators/tiss/startTissTest';
-import { DAY_MS, HOUR_MS } from '../../time/durations';
+import { HOUR_MS } from '../../time/durations';
 import { attemptRegistration } from './attemptRegistration';
 import { fetchTimetable } from './fetchTimetable';
 
-const RANGE = { startsAt: Date.now() - 200 * DAY_MS, endsAt: Date.now() + 200 * DAY_MS };
 const DEMO_EVENT_COUNT = 157;
 
 async function fetchEvents(context) {
-  return (await fetchTimetable(context, RANGE)).events;
+  return (await fetchTimetable(context)).events;
 }
 
 describe('content', () => {
   it('lists each course once, with its code and title', async () => {
     const { context } = await startTissTest();
 
-    const { courses } = await fetchTimetable(context, RANGE);
+    const { courses } = await fetchTimetable(context);
 
     expect(courses.map(({ code, title }) => `${code} ${title}`).sort()).toEqual([
       '104.218 Linear Algebra',
@@ -48,6 +47,15 @@ describe('content', () => {
     const events = await fetchEvents(context);
 
     expect(events.find((event) => event.externalId === externalId)).toMatchObject(changes);
+  });
+
+  it('includes a class from an earlier year', async () => {
+    const { simulator, context } = await startTissTest();
+    const startsAt = Date.parse('2023-06-27T09:00:00Z');
+    const { externalId } = simulator.getNextClass('186.866');
+    simulator.updateClass(externalId, { startsAt, endsAt: startsAt + HOUR_MS });
+
+    expect(await fetchEvents(context)).toContainEqual(expect.objectContaining({ startsAt }));
   });
 
   it('omits a cancelled class', async () => {

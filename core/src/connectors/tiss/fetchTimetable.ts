@@ -6,6 +6,9 @@ import type { PortalContext } from '../portalContext';
 import { discoverFeedUrl } from './discoverFeedUrl';
 import { toSnapshot } from './toSnapshot';
 
+/** TISS lists single dates and no recurrence rules, so its feed needs no import range. */
+const WHOLE_FEED_RANGE: TimeRange = { startsAt: Date.UTC(2000, 0), endsAt: Date.UTC(2100, 0) };
+
 /**
  * The student can replace the token, and the status that TISS gives an old one is not documented.
  * Throws `feedError` unless the token can be its cause.
@@ -21,16 +24,13 @@ async function rediscoverFeedUrl(context: PortalContext, feedError: PortalError)
 }
 
 /** The feed needs no cookies, so its stored URL keeps working after the session has expired. */
-export async function fetchTimetable(
-  context: PortalContext,
-  range: TimeRange,
-): Promise<PortalSnapshot> {
+export async function fetchTimetable(context: PortalContext): Promise<PortalSnapshot> {
   const { client, sessionValues, timeZone } = context;
   const downloadSnapshot = async (feedUrl: string): Promise<PortalSnapshot> => {
     sessionValues.feedUrl = feedUrl;
     const feed = await downloadCalendarFeed(client.createGuestClient(), feedUrl, {
       timeZone,
-      range,
+      range: WHOLE_FEED_RANGE,
     });
     return toSnapshot(feed, timeZone);
   };
