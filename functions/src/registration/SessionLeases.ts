@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { SECOND_MS } from '@belfry/core/time/durations';
-import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { getSecretReference, hasLiveLease, parseSecret } from '../university/connectionSecret';
+import { getSecretReference, hasLiveLease, updateSecret } from '../university/connectionSecret';
+import { processConnections } from '../university/processConnections';
 import type { SessionServices } from '../university/SessionServices';
 
 export const LEASE_RENEWAL_INTERVAL_MS = 10 * SECOND_MS;
@@ -27,19 +27,18 @@ export class SessionLeases {
   /** Returns the ids of the connections that have a session without a live lease. */
   async acquireLeases(connectionIds: string[]): Promise<string[]> {
     const { firestore, clock } = this.services;
-    const acquiredIds = await firestore.runTransaction(async (transaction) => {
-      const snapshots = await transaction.getAll(...this.getReferences(connectionIds));
+    await processConnections(connectionIds, async (connectionId) => {
       const nowMs = clock.getNowMs();
-      const available = snapshots.filter((snapshot) => {
-        const secret = parseSecret(snapshot);
-        return secret !== null && !hasLiveLease(secret, nowMs);
-      });
       const lease = { leaseOwnerId: this.ownerId, leaseExpiresAt: nowMs + LEASE_DURATION_MS };
-      for (const { ref } of available) transaction.update(ref, lease);
-      return available.map(({ id }) => id);
+      const previous = await updateSecret(
+        firestore,
+        connectionId,
+        lease,
+        (secret) => !hasLiveLease(secret, nowMs),
+      );
+      if (previous !== null) this.heldIds.add(connectionId);
     });
-    for (const connectionId of acquiredIds) this.heldIds.add(connectionId);
-    return acquiredIds;
+    return connectionIds.filter((connectionId) => this.hasLease(connectionId));
   }
 
   /** False after a renewal found the session revoked, deleted or held by another worker. */
@@ -52,7 +51,8 @@ export class SessionLeases {
     const { firestore, clock } = this.services;
     if (this.heldIds.size === 0) return;
     const batch = firestore.batch();
-    for (const snapshot of await firestore.getAll(...this.getReferences([...this.heldIds]))) {
+    const references = [...this.heldIds].map((id) => getSecretReference(firestore, id));
+    for (const snapshot of await firestore.getAll(...references)) {
       if (snapshot.get('leaseOwnerId') === this.ownerId) {
         batch.update(snapshot.ref, { leaseExpiresAt: clock.getNowMs() + LEASE_DURATION_MS });
       } else {
@@ -65,14 +65,11 @@ export class SessionLeases {
   async releaseLease(connectionId: string): Promise<void> {
     const { firestore } = this.services;
     this.heldIds.delete(connectionId);
-    await firestore.runTransaction(async (transaction) => {
-      const snapshot = await transaction.get(getSecretReference(firestore, connectionId));
-      if (snapshot.get('leaseOwnerId') !== this.ownerId) return;
-      transaction.update(snapshot.ref, { leaseOwnerId: null });
-    });
-  }
-
-  private getReferences(connectionIds: string[]): DocumentReference[] {
-    return connectionIds.map((id) => getSecretReference(this.services.firestore, id));
+    await updateSecret(
+      firestore,
+      connectionId,
+      { leaseOwnerId: null },
+      (secret) => secret.leaseOwnerId === this.ownerId,
+    );
   }
 }

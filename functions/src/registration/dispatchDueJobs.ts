@@ -3,7 +3,7 @@ import { PREPARATION_LEAD_MS } from '@belfry/core/registration/timeline';
 import * as logger from 'firebase-functions/logger';
 
 import { getSecretReference, hasLiveLease, parseSecret } from '../university/connectionSecret';
-import { dispatchDueSessions } from '../university/maintenanceSchedule';
+import { dispatchDueSessions } from '../university/dispatchDueSessions';
 import type { SessionServices } from '../university/SessionServices';
 import { getDispatchAction, splitIntoBatches, type SessionAvailability } from './dispatchPlan';
 import { parseJobs, queryOpenJobs } from './jobQueries';

@@ -10,7 +10,7 @@ import {
 } from '@belfry/core/registration/timeline';
 import { waitUntil } from '@belfry/core/registration/waitUntil';
 
-import { replaceSchedule } from '../university/maintenanceSchedule';
+import { updateSecret } from '../university/connectionSecret';
 import {
   markSessionExpired,
   openServerSession,
@@ -90,7 +90,7 @@ async function runDueJobs(
     timing.getClockEstimate(runner, runAt),
   );
   await saveSessionStatus(worker, session, reasons);
-  await replaceSchedule(services.firestore, connectionId, {
+  await updateSecret(services.firestore, connectionId, {
     maintainAt: services.clock.getNowMs(),
     isImportRequested: true,
   });

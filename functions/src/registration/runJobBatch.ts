@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { dispatchDueSessions } from '../university/maintenanceSchedule';
+import { dispatchDueSessions } from '../university/dispatchDueSessions';
 import { processConnections } from '../university/processConnections';
 import type { ConnectionTask, SessionServices } from '../university/SessionServices';
 import { BatchTiming } from './BatchTiming';

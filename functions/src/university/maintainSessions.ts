@@ -6,7 +6,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { listConnectionJobs } from '../registration/jobQueries';
 import { importSnapshot } from './importSnapshot';
-import { replaceSchedule } from './maintenanceSchedule';
+import { updateSecret } from './connectionSecret';
 import { processConnections } from './processConnections';
 import {
   markSessionExpired,
@@ -81,7 +81,7 @@ async function maintainSession(services: SessionServices, connectionId: string):
   const { firestore, clock } = services;
   const startMs = clock.getNowMs();
   const retryAt = startMs + RETRY_DELAY_MS;
-  const claimed = await replaceSchedule(
+  const claimed = await updateSecret(
     firestore,
     connectionId,
     { maintainAt: retryAt, isImportRequested: false },
@@ -91,7 +91,7 @@ async function maintainSession(services: SessionServices, connectionId: string):
 
   const delayMs = await runMaintenance(services, connectionId, claimed.isImportRequested);
   // A job or an authorization that changed the schedule in the meantime takes precedence.
-  await replaceSchedule(
+  await updateSecret(
     firestore,
     connectionId,
     { maintainAt: startMs + delayMs, isImportRequested: false },
