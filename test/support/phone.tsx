@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createFetchTransport } from '@belfry/core/portal/createFetchTransport';
 import { cleanup, render, screen } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, onLog } from 'firebase/app';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { createDevServices } from '../../dev/createDevServices';
 import { createEmulatorClient } from '../../dev/emulatorClient';
@@ -13,21 +14,29 @@ import { App } from '../../src/app/App';
 import { createStudent } from './backend';
 import { enterText, pressButton } from './interactions';
 
-const firebaseApps = [];
+const clients = [];
 
 afterEach(async () => {
   await cleanup();
-  await Promise.all(firebaseApps.splice(0).map(deleteApp));
+  await Promise.all(clients.splice(0).map(({ firestore }) => deleteApp(firestore.app)));
+});
+
+// After the emulator corrupts a listen stream, the SDK waits a minute. A reconnection ends that wait.
+onLog(({ message }) => {
+  if (!message.includes('Using maximum backoff delay')) return;
+  for (const { firestore } of clients.filter(({ network }) => network.getState().isOnline)) {
+    void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+  }
 });
 
 /** The services of a phone with a fresh install. They keep their state across `restartApp`. */
 export function createPhone(overrides = {}) {
   const firebase = createEmulatorClient(randomUUID());
-  firebaseApps.push(firebase.auth.app);
   const transport = restrictToHost(createFetchTransport(fetch), LOOPBACK_HOST);
   const loggedErrors = [];
   const logger = { logError: (message, error) => loggedErrors.push({ message, error }) };
   const phoneServices = { ...createFakePhoneServices(transport, firebase.firestore), logger };
+  clients.push({ firestore: firebase.firestore, network: phoneServices.network });
   return { ...createDevServices(phoneServices, firebase), loggedErrors, ...overrides };
 }
 
