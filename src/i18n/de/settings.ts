@@ -101,7 +101,7 @@ export const settings: typeof english = {
     },
     deletedAccess: {
       title: 'Deine Verbindungen',
-      detail: 'Uni-Sitzungen, Server-Zugriff und gekoppelte Browser.',
+      detail: 'Uni-Sitzungen, Serverzugang und gekoppelte Browser.',
     },
     deletedPosts: {
       title: 'Deine Beiträge und Stimmen',

@@ -139,10 +139,10 @@ export const university: typeof english = {
     unsupported: 'Für diese Uni nicht verfügbar: {{features}}.',
     makePrimary: 'Als Haupt-Uni festlegen',
     makePrimaryHint: 'Bestimmt Zeitzone und Feiertage',
-    serverAccess: 'Serverzugriff',
+    serverAccess: 'Serverzugang',
     serverStatus: {
       on: 'Meldet dich an, auch wenn dein Handy aus ist',
-      off: 'Aus. Nötig für den Servermodus',
+      off: 'Aus. Nötig für den Server-Modus',
       expired: 'Abgelaufen. Erlaube ihn erneut',
     },
     replaceLink: 'Link ersetzen',
