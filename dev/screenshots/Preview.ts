@@ -68,6 +68,10 @@ export class Preview {
     await this.findText(text).waitFor();
   }
 
+  async waitForLoadingState(): Promise<void> {
+    await this.page.getByRole('progressbar').filter({ visible: true }).last().waitFor();
+  }
+
   async pressButton(name: string | RegExp): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).last().click();
   }

@@ -6,8 +6,9 @@ import { chromium } from 'playwright-core';
 import { z } from 'zod';
 
 import { CHROMIUM_ARGUMENTS, findChromium } from '../backend/chromium';
-import type { AddCleanup } from '../backend/runCommand';
 import type { StopService } from '../backend/childProcess';
+import { loadFirestoreRules } from '../backend/loadFirestoreRules';
+import type { AddCleanup } from '../backend/runCommand';
 import { startDemoServers } from '../backend/startDemoServers';
 import type { DevEnvironment } from '../environment';
 import { seedInstitutions } from '../seed/seedEmulators';
@@ -52,6 +53,8 @@ export async function runScenarios(
     for (const scenarioName of scenarioNames) {
       const cleanups: StopService[] = [];
       const backend = await startDemoServers(environment, (cleanup) => cleanups.push(cleanup));
+      // A failed scenario can leave Firestore refusing every request.
+      await loadFirestoreRules(environment);
       await seedInstitutions(backend.services, backend.institutions);
       const preview = await Preview.open(browser, backend, variantName);
       try {

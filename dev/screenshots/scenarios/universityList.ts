@@ -1,5 +1,6 @@
 import type { Preview } from '../Preview';
 import { selectUniversity } from '../steps/connectUniversity';
+import { holdRequests, refuseFirestoreAccess } from '../steps/serverFaults';
 
 async function captureUnlistedForm(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -40,9 +41,24 @@ async function captureMissingLink(preview: Preview): Promise<void> {
   await preview.capture('universityList-settings');
 }
 
+async function captureListRequest(preview: Preview): Promise<void> {
+  const { t } = preview;
+  const releaseRequests = await holdRequests(preview, 'firestore');
+  await preview.signIn();
+  await preview.waitForLoadingState();
+  await preview.capture('universityList-loading');
+
+  const restoreAccess = await refuseFirestoreAccess(preview);
+  releaseRequests();
+  await preview.waitForText(t('common.errors.unexpectedTitle'));
+  await preview.capture('universityList-failed');
+  await restoreAccess();
+  await preview.pressButton(t('common.retry'));
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
-  await preview.signIn();
+  await captureListRequest(preview);
   await preview.waitForText(`${t('university.features.timetable')} ·`);
   await preview.capture('universityList-onboarding');
 
