@@ -41,10 +41,10 @@ async function captureMissingLink(preview: Preview): Promise<void> {
   await preview.capture('universityList-settings');
 }
 
-async function captureListRequest(preview: Preview): Promise<void> {
+async function captureUnavailableList(preview: Preview): Promise<void> {
   const { t } = preview;
   const releaseRequests = await holdRequests(preview, 'firestore');
-  await preview.signIn();
+  await preview.pressButton(t('university.actions.add'));
   await preview.waitForLoadingState();
   await preview.capture('universityList-loading');
 
@@ -53,12 +53,14 @@ async function captureListRequest(preview: Preview): Promise<void> {
   await preview.waitForText(t('common.errors.unexpectedTitle'));
   await preview.capture('universityList-failed');
   await restoreAccess();
-  await preview.pressButton(t('common.retry'));
+
+  await preview.setOnline(false);
+  await preview.capture('universityList-offline');
 }
 
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
-  await captureListRequest(preview);
+  await preview.signIn();
   await preview.waitForText(`${t('university.features.timetable')} ·`);
   await preview.capture('universityList-onboarding');
 
@@ -74,7 +76,5 @@ export async function runScenario(preview: Preview): Promise<void> {
 
   await preview.openLink('belfry://connections/removed');
   await preview.capture('universityList-missing');
-  await preview.setOnline(false);
-  await preview.pressButton(t('university.actions.add'));
-  await preview.capture('universityList-offline');
+  await captureUnavailableList(preview);
 }
