@@ -104,7 +104,12 @@ export function useUploadStatus({ id, uri, url }: DraftAttachment): UploadStatus
   return { state: account.services.attachmentFiles.hasLocalFile(uri) ? 'failed' : 'missing' };
 }
 
-/** Resumes the drafts' uploads at start and when the network returns. Signing out removes their files. */
+export function removeDraftFiles(account: AccountScope): void {
+  const attachments = listDrafts(account).flatMap((draft) => draft.attachments);
+  for (const { uri } of attachments) account.services.attachmentFiles.removeLocalFile(uri);
+}
+
+/** Resumes the drafts' uploads at start and when the network returns. */
 export function startDraftUploads(account: AccountScope): Unsubscribe {
   const { attachmentFiles, network } = account.services;
 
@@ -117,10 +122,6 @@ export function startDraftUploads(account: AccountScope): Unsubscribe {
     }
   }
 
-  account.signOutHandlers.push(async () => {
-    const attachments = listDrafts(account).flatMap((draft) => draft.attachments);
-    for (const { uri } of attachments) attachmentFiles.removeLocalFile(uri);
-  });
   resumeUploads();
   return network.subscribe(resumeUploads);
 }
