@@ -6,7 +6,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useFormatter } from '../../account/formatter';
 import { useCourse } from '../../courses/courses';
-import type { CoursePalette } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import type { Action } from '../../ui/Button';
 import { Touchable } from '../../ui/Touchable';
@@ -16,23 +15,23 @@ import { getEventTitle } from '../eventText';
 import { getHolidayName } from '../holidays/holidays';
 import { useEventPalette } from '../useEventPalette';
 import { layOutAllDayBars, type AllDayBarLayout } from './allDayLayout';
-import { toPercentage } from './gridMetrics';
+import { GridLabel } from './GridLabel';
+import { useGridFontSize } from './gridMetrics';
 import { GridText } from './GridText';
+
+const BAR_GAP = 2;
+const BAR_PADDING = 2;
 
 interface BarProps extends Action {
   frame: ViewStyle;
-  palette: Omit<CoursePalette, 'accent'>;
-  isStruck?: boolean;
+  backgroundColor: string;
+  children: ReactNode;
 }
 
-function Bar({ label, onPress, frame, palette, isStruck }: BarProps): ReactNode {
+function Bar({ label, onPress, frame, backgroundColor, children }: BarProps): ReactNode {
   return (
-    <Touchable onPress={onPress} style={[styles.barFrame, frame]}>
-      <View style={[styles.bar, { backgroundColor: palette.container }]}>
-        <GridText align="center" style={[{ color: palette.text }, isStruck && styles.struck]}>
-          {label}
-        </GridText>
-      </View>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.barFrame, frame]}>
+      <View style={[styles.bar, { backgroundColor }]}>{children}</View>
     </Touchable>
   );
 }
@@ -40,65 +39,92 @@ function Bar({ label, onPress, frame, palette, isStruck }: BarProps): ReactNode 
 function EventBar({ event, frame }: { event: CalendarEvent; frame: ViewStyle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { container, text: color } = useEventPalette(event);
+  const label = getEventTitle(event, t);
   return (
     <Bar
-      label={getEventTitle(event, t)}
+      label={label}
       frame={frame}
-      palette={useEventPalette(event)}
-      isStruck={event.cancelled}
+      backgroundColor={container}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-    />
+    >
+      <GridText style={[{ color }, event.cancelled && styles.struck]}>{label}</GridText>
+    </Bar>
   );
 }
 
+interface DeadlineBarProps extends Pick<BarProps, 'frame' | 'onPress'> {
+  deadlines: CalendarDay['deadlines'];
+  widthEm: number;
+}
+
 /** Counts the open deadlines. When all are done, it counts those and is struck through. */
-function DeadlineBar({
-  deadlines,
-  ...barProps
-}: Pick<CalendarDay, 'deadlines'> & Pick<BarProps, 'frame' | 'onPress'>): ReactNode {
+function DeadlineBar({ deadlines, widthEm, ...barProps }: DeadlineBarProps): ReactNode {
   const { t } = useTranslation();
   const { courseColors } = useTheme();
   const openItems = deadlines.filter((item) => !item.done);
   const course = useCourse(openItems[0]?.courseId ?? null);
+  const { container, text: color } = courseColors[course?.color ?? 'slate'];
+  const isDone = openItems.length === 0;
+  const count = isDone ? deadlines.length : openItems.length;
+  const label = t('calendar.dueCount', { count });
   return (
-    <Bar
-      {...barProps}
-      label={t('calendar.dueCount', { count: openItems.length || deadlines.length })}
-      palette={courseColors[course?.color ?? 'slate']}
-      isStruck={openItems.length === 0}
-    />
+    <Bar {...barProps} label={label} backgroundColor={container}>
+      <GridLabel
+        text={label}
+        icon={isDone ? 'checkmark' : 'flag'}
+        count={count}
+        widthEm={widthEm}
+        color={color}
+        style={isDone && styles.struck}
+      />
+    </Bar>
   );
 }
 
 interface AllDayStripProps {
   days: CalendarDay[];
+  columnWidth: number;
   onOpenDay: (date: LocalDate) => void;
 }
 
 /** Holidays, all-day events and deadlines above the week's time grid. */
-export function AllDayStrip({ days, onOpenDay }: AllDayStripProps): ReactNode {
+export function AllDayStrip({ days, columnWidth, onOpenDay }: AllDayStripProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language } = useFormatter();
+  const widthEm = (columnWidth - BAR_GAP - 2 * BAR_PADDING) / useGridFontSize();
   const lanes = layOutAllDayBars(days);
 
   function renderBar(bar: AllDayBarLayout): ReactNode {
-    const left = toPercentage(bar.start / days.length);
-    const frame = { left, width: toPercentage((bar.end - bar.start) / days.length) };
+    const frame = { left: bar.start * columnWidth, width: (bar.end - bar.start) * columnWidth };
     if (bar.kind === 'event') return <EventBar key={bar.start} event={bar.event} frame={frame} />;
 
     const dayProps = { frame, onPress: () => onOpenDay(bar.day.date) };
     if (bar.kind === 'deadlines') {
-      return <DeadlineBar key={bar.start} {...dayProps} deadlines={bar.day.deadlines} />;
+      return (
+        <DeadlineBar
+          key={bar.start}
+          {...dayProps}
+          deadlines={bar.day.deadlines}
+          widthEm={widthEm}
+        />
+      );
     }
     if (bar.kind === 'holiday') {
-      const palette = { container: colors.warningContainer, text: colors.warning };
-      const label = getHolidayName(bar.holiday, language);
-      return <Bar key={bar.start} {...dayProps} label={label} palette={palette} />;
+      const name = getHolidayName(bar.holiday, language);
+      return (
+        <Bar key={bar.start} {...dayProps} label={name} backgroundColor={colors.warningContainer}>
+          <GridLabel text={name} icon="sunny" widthEm={widthEm} color={colors.warning} />
+        </Bar>
+      );
     }
-    const palette = { container: colors.surface, text: colors.textSecondary };
     const label = t('calendar.moreCount', { count: bar.count });
-    return <Bar key={bar.start} {...dayProps} label={label} palette={palette} />;
+    return (
+      <Bar key={bar.start} {...dayProps} label={label} backgroundColor={colors.surface}>
+        <GridText color="textSecondary">{label}</GridText>
+      </Bar>
+    );
   }
 
   return lanes.map((bars, laneIndex) => (
@@ -110,7 +136,13 @@ export function AllDayStrip({ days, onOpenDay }: AllDayStripProps): ReactNode {
 
 const styles = StyleSheet.create({
   lane: { height: 24 },
-  barFrame: { position: 'absolute', top: 0, bottom: 0, paddingTop: 3, paddingRight: 2 },
-  bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 3, borderRadius: 6 },
+  barFrame: { position: 'absolute', top: 0, bottom: 0, paddingTop: 3, paddingRight: BAR_GAP },
+  bar: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: BAR_PADDING,
+    borderRadius: 6,
+  },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -15,7 +15,6 @@ import { Text } from '../../ui/Text';
 import { AllDayRow } from '../AllDayRow';
 import { listBusyEvents, type CalendarDay } from '../calendarDays';
 import { EventRow } from '../EventRow';
-import { getEventTitle } from '../eventText';
 import { getHolidayName } from '../holidays/holidays';
 import { InlineNote } from '../InlineNote';
 import { listAgendaEntries, type AgendaEntry } from './listAgendaEntries';
@@ -31,7 +30,8 @@ function GapNote({ event, previous }: AgendaEntry): ReactNode {
   if (previous === undefined) return null;
   const gapMs = event.startsAt - previous.endsAt;
   if (gapMs < 0) {
-    const text = t('calendar.event.overlaps', { title: getEventTitle(previous, t) });
+    const overlapMs = Math.min(previous.endsAt, event.endsAt) - event.startsAt;
+    const text = t('calendar.overlapFor', { duration: formatDuration(overlapMs) });
     return (
       <InlineNote icon="alert-circle-outline" color="warning" text={text} style={styles.gap} />
     );

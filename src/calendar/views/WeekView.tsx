@@ -24,6 +24,7 @@ export function WeekView({ period, onOpenDay, onPressSlot }: WeekViewProps): Rea
   const { uses24HourClock } = useFormatter().deviceLocale;
   const gutterWidth = (uses24HourClock ? 28 : 44) * useGridFontScale();
   const gridWidth = useWindowDimensions().width - 2 * (SPACING.screen + BORDER_WIDTH);
+  const columnWidth = (gridWidth - gutterWidth) / period.days.length;
   return (
     <View style={styles.card}>
       <View style={[styles.header, { paddingLeft: gutterWidth }]}>
@@ -39,12 +40,12 @@ export function WeekView({ period, onOpenDay, onPressSlot }: WeekViewProps): Rea
             />
           ))}
         </View>
-        <AllDayStrip days={period.days} onOpenDay={onOpenDay} />
+        <AllDayStrip days={period.days} columnWidth={columnWidth} onOpenDay={onOpenDay} />
       </View>
       <TimeGrid
         period={period}
         gutterWidth={gutterWidth}
-        columnWidth={(gridWidth - gutterWidth) / period.days.length}
+        columnWidth={columnWidth}
         onPressSlot={onPressSlot}
       />
     </View>
