@@ -32,7 +32,7 @@ export function AllDayRow({ event }: { event: CalendarEvent }): ReactNode {
       <Icon name="calendar-clear-outline" size={18} tint={color} />
       <Text
         variant="row"
-        numberOfLines={1}
+        numberOfLines={2}
         style={[styles.title, { color }, event.cancelled && styles.struck]}
       >
         {getEventTitle(event, t)}
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.small,
     borderRadius: RADIUS.input,
   },
   title: { flex: 1 },

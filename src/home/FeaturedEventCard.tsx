@@ -50,18 +50,20 @@ export function FeaturedEventCard({ event, isTomorrow, nowMs }: FeaturedEventCar
           <Text variant="cardTitle" numberOfLines={2}>
             {getEventTitle(event, t)}
           </Text>
-          <View style={styles.row}>
-            {event.room !== null && (
-              <Icon name="location-outline" size={15} color="textSecondary" />
-            )}
-            <Text
-              variant="rowRegular"
-              color="textSecondary"
-              numberOfLines={2}
-              style={styles.filling}
-            >
-              {getEventDetails(event, t)}
-            </Text>
+          <View style={styles.details}>
+            <View style={[styles.row, styles.shrinking]}>
+              {event.room !== null && (
+                <Icon name="location-outline" size={15} color="textSecondary" />
+              )}
+              <Text
+                variant="rowRegular"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.shrinking}
+              >
+                {getEventDetails(event, t)}
+              </Text>
+            </View>
             {!isTomorrow && (
               <Text variant="row" style={{ color }}>
                 {countdown}
@@ -83,6 +85,13 @@ export function FeaturedEventCard({ event, isTomorrow, nowMs }: FeaturedEventCar
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+  },
+  shrinking: { flexShrink: 1 },
   filling: { flex: 1 },
   status: {
     flexDirection: 'row',

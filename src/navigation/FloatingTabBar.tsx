@@ -26,6 +26,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const bottom = Math.max(insets.bottom, SPACING.small);
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -33,36 +34,47 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, SPACING.small) }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            testID={`tab-${name}`}
-            role={TAB_ROLE}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size={22}
-              color={color}
-            />
-            <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View style={[styles.backdrop, { height: bottom + TAB_BAR_HEIGHT / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              testID={`tab-${name}`}
+              role={TAB_ROLE}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={22}
+                color={color}
+              />
+              <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // Covers the strip of scrolled content that would show below the bar.
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: SPACING.gap,

@@ -8,6 +8,7 @@ import { ScrollScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
+import { useCoveredTitle } from '../ui/useCoveredTitle';
 import { listConnectedPortals } from '../university/connectedPortal';
 import { ConnectionActions } from '../university/ConnectionActions';
 import { useConnection, usePrimaryConnection } from '../university/connectionCollection';
@@ -24,15 +25,17 @@ export function ConnectionDetailScreen({ route }: ScreenProps<'ConnectionDetail'
   const isPrimary = usePrimaryConnection() === connection;
   const zoneName = useFormatter(connection?.institution.timeZone).formatZoneName();
   const refresh = useImportRefresh(connection);
+  const { headerTitle, onScroll } = useCoveredTitle(connection?.institution.name);
   if (connection === undefined) return <MissingConnection />;
 
   const canRefresh = listConnectedPortals(connection).length > 0;
   const refreshAction = { label: t('university.actions.refresh'), onPress: refresh.onRefresh };
   return (
     <ScrollScreen
-      header={<StackHeader tint={colors.onGradient} />}
+      header={<StackHeader title={headerTitle} tint={colors.onGradient} />}
       headerColor={colors.gradientStart}
       refresh={canRefresh ? refresh : undefined}
+      onScroll={onScroll}
       hero={
         <ImportSummary connection={connection}>
           <Text role="heading" variant="screenTitle" color="onGradient">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { TONES } from '../theme/tones';
 import type { Action } from './Button';
@@ -18,6 +18,10 @@ const DEFAULT_ICONS = {
   danger: 'alert-circle-outline',
 } satisfies Record<string, IconName>;
 
+/** An action that would leave the text less than this moves below it. */
+const MIN_TEXT_WIDTH = 160;
+const VERTICAL_PADDING = 11;
+
 interface BannerProps {
   tone: keyof typeof DEFAULT_ICONS;
   message: string;
@@ -28,25 +32,28 @@ interface BannerProps {
 
 export function Banner({ tone, message, detail, icon, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const { foreground, background } = TONES[tone];
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
-      <View style={styles.texts}>
-        <Text variant="label" color={foreground}>
-          {message}
-        </Text>
-        {detail ? (
-          <Text variant="secondary" color={foreground}>
-            {detail}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis }]}>
+          <Text variant="label" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-      </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Pill label={action.label} tone={tone} isOnTint />
-        </Touchable>
-      )}
+          {detail ? (
+            <Text variant="secondary" color={foreground}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable hitSlop={VERTICAL_PADDING} onPress={action.onPress} style={styles.action}>
+            <Pill label={action.label} tone={tone} isOnTint />
+          </Touchable>
+        )}
+      </View>{' '}
     </View>
   );
 }
@@ -59,6 +66,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.input,
   },
-  texts: { flex: 1, paddingVertical: 11 },
-  action: { minHeight: TOUCH_TARGET_SIZE, maxWidth: '50%', justifyContent: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  action: { maxWidth: '100%' },
 });

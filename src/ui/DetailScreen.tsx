@@ -10,6 +10,7 @@ import { IconButton, type IconButtonProps } from './IconButton';
 import { ScrollScreen } from './Screen';
 import { StackHeader } from './StackHeader';
 import { Text } from './Text';
+import { useCoveredTitle } from './useCoveredTitle';
 
 interface DetailScreenProps {
   color: CourseColor;
@@ -26,8 +27,9 @@ export function DetailScreen(props: DetailScreenProps): ReactNode {
   const { badge, title, subtitle, actions, footer, children } = props;
   const styles = useStyles();
   const { container, text: color } = useTheme().courseColors[props.color];
+  const { headerTitle, onScroll } = useCoveredTitle(title);
   const header = (
-    <StackHeader tint={color}>
+    <StackHeader title={headerTitle} tint={color}>
       {actions.map((action) => (
         <IconButton key={action.label} {...action} tint={color} />
       ))}
@@ -52,7 +54,13 @@ export function DetailScreen(props: DetailScreenProps): ReactNode {
     </View>
   );
   return (
-    <ScrollScreen header={header} headerColor={container} hero={hero} footer={footer}>
+    <ScrollScreen
+      header={header}
+      headerColor={container}
+      hero={hero}
+      footer={footer}
+      onScroll={onScroll}
+    >
       {children}
     </ScrollScreen>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
@@ -11,6 +11,8 @@ import { useBottomInset } from './useBottomInset';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 import { useRefreshControl, type Refresh } from './useRefreshControl';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 function Footer({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -51,10 +53,17 @@ interface ScrollScreenProps extends ScreenProps {
   /** Scrolls with the content, from edge to edge. Its top has `headerColor`. */
   hero?: ReactNode;
   refresh?: Refresh;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A screen whose children scroll, with the standard margins and gaps. */
-export function ScrollScreen({ hero, refresh, children, ...frame }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  hero,
+  refresh,
+  onScroll,
+  children,
+  ...frame
+}: ScrollScreenProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -70,6 +79,8 @@ export function ScrollScreen({ hero, refresh, children, ...frame }: ScrollScreen
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
         refreshControl={refreshControl}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       >
         {hero}
         <View style={[styles.content, { paddingTop, paddingBottom }]}>{children}</View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -23,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => (
@@ -32,7 +33,11 @@ export function SegmentedControl<Value extends string | number>({
           aria-checked={option.value === value}
           hitSlop={{ top: 3, bottom: 3 }}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}
+          style={[
+            styles.segment,
+            isTextEnlarged ? styles.contentWidth : styles.equalWidth,
+            option.value === value && styles.selected,
+          ]}
         >
           <Text
             variant="label"
@@ -56,11 +61,13 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceInset,
   },
   segment: {
-    flex: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: SPACING.tiny,
     borderRadius: RADIUS.input - 3,
   },
+  equalWidth: { flex: 1 },
+  // Equal widths would break a long label inside a word.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.primary },
 }));

@@ -51,7 +51,13 @@ export function SyncPill(): ReactNode {
             color={foreground}
           />
         )}
-        <Text variant="pill" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="pill"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

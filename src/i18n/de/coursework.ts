@@ -3,8 +3,8 @@ import type { coursework as english } from '../en/coursework';
 export const coursework: typeof english = {
   title: 'Aufgaben',
   subtitle: 'Tests und Abgaben',
-  dueSoon_one: '{{count}} in den nächsten 7 Tagen fällig',
-  dueSoon_other: '{{count}} in den nächsten 7 Tagen fällig',
+  dueSoon_one: '{{count}} binnen 7 Tagen fällig',
+  dueSoon_other: '{{count}} binnen 7 Tagen fällig',
   dueSoon_zero: '7 Tage lang nichts fällig',
   add: 'Aufgabe hinzufügen',
   addOwn: 'Eigene Aufgabe eintragen',

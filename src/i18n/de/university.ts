@@ -45,7 +45,7 @@ export const university: typeof english = {
     },
   },
   signIn: {
-    title: 'Bei {{portal}} anmelden',
+    title: '{{portal}}-Login',
     step: '{{step}} von {{stepCount}}',
     privacy: 'Belfry liest dein Passwort nie.',
     verifying: 'Anmeldung wird geprüft …',
@@ -95,7 +95,7 @@ export const university: typeof english = {
     failed: 'Fehler',
     importing: 'Lädt …',
     updated: 'Stand: {{age}}',
-    neverImported: 'Noch kein Import',
+    neverImported: 'Kein Import',
   },
   actions: {
     expired: 'Neu verbinden',
