@@ -2,6 +2,7 @@ import { createAppLink } from '../../../src/notifications/appLinks';
 import type { SampleRecords } from '../../seed/sampleRecords';
 import type { Preview } from '../Preview';
 import { seedSemester, signInAtSampleTime } from '../steps/seedSemester';
+import { refuseFirestoreAccess } from '../steps/serverFaults';
 
 function openEvent(preview: Preview, eventId: string): Promise<void> {
   return preview.openLink(createAppLink(`events/${eventId}`));
@@ -34,6 +35,7 @@ async function captureNewEvent(preview: Preview): Promise<void> {
   await preview.pressButton(t('common.save'));
   await preview.capture('event-form-invalid');
   await preview.pressButton(t('common.close'));
+  await preview.capture('event-form-discard');
   await preview.pressButton(t('common.discard'));
 }
 
@@ -55,10 +57,26 @@ async function captureSeries(preview: Preview, records: SampleRecords): Promise<
   await preview.capture('event-nothing-hidden');
 }
 
+async function captureUnsyncedChange(preview: Preview, records: SampleRecords): Promise<void> {
+  const { t } = preview;
+  await openEvent(preview, records.getId('algebra-1_0'));
+  await preview.setOnline(false);
+  await preview.selectOption(t('attendance.states.absent'));
+  await preview.waitForText(t('common.sync.pending'));
+  await preview.capture('event-offline');
+
+  const restoreAccess = await refuseFirestoreAccess(preview);
+  await preview.setOnline(true);
+  await preview.waitForText(t('common.sync.failed'));
+  await preview.capture('event-sync-failed');
+  await restoreAccess();
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const records = await signInAtSampleTime(preview);
   await seedSemester(preview, records);
   await captureDetails(preview, records);
   await captureNewEvent(preview);
   await captureSeries(preview, records);
+  await captureUnsyncedChange(preview, records);
 }

@@ -1,7 +1,8 @@
 import type { Preview } from '../Preview';
 import { enterPortalCode, enterPortalPassword, selectUniversity } from '../steps/connectUniversity';
+import { holdRequests } from '../steps/serverFaults';
 
-const SLOW_ROUND_TRIP_MS = 400;
+const SLOW_ROUND_TRIP_MS = 1500;
 
 async function captureSignIn(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -22,6 +23,8 @@ async function captureSignIn(preview: Preview): Promise<void> {
   moodle.setMaintenance(false);
   moodle.conditions.roundTripMs = SLOW_ROUND_TRIP_MS;
   await preview.pressButton(t('common.retry'));
+  await preview.waitForText(t('university.signIn.verifying'));
+  await preview.capture('university-sign-in-verifying');
   await preview.waitForText(t('university.progress.importingTitle'));
   await preview.capture('university-importing');
   moodle.conditions.roundTripMs = 0;
@@ -54,15 +57,27 @@ async function captureDetail(preview: Preview, connectionLink: string): Promise<
   await preview.capture('university-remove');
 }
 
-export async function runScenario(preview: Preview): Promise<void> {
-  const { t, backend } = preview;
-  const userId = await preview.signIn();
-  await captureSignIn(preview);
-
+async function captureBrowser(preview: Preview): Promise<void> {
+  const { t } = preview;
+  const releaseRequests = await holdRequests(preview, 'portals');
   await preview.pressButton('Moodle');
+  await preview.capture('university-browser-loading');
+  releaseRequests();
   await preview.waitForText('Dashboard');
   await preview.capture('university-browser');
-  await preview.pressButton(t('common.close'));
 
+  await preview.setOnline(false);
+  await preview.pressButton(t('university.browser.reload'));
+  await preview.waitForText(t('common.errors.offlineTitle'));
+  await preview.capture('university-browser-offline');
+  await preview.setOnline(true);
+  await preview.pressButton(t('common.close'));
+}
+
+export async function runScenario(preview: Preview): Promise<void> {
+  const { backend } = preview;
+  const userId = await preview.signIn();
+  await captureSignIn(preview);
+  await captureBrowser(preview);
   await captureDetail(preview, `belfry://connections/${userId}_${backend.institutions.vienna.id}`);
 }

@@ -17,7 +17,16 @@ async function captureUnlistedForm(preview: Preview): Promise<void> {
   await preview.capture('universityList-link-refused');
 
   await preview.enterText(t('university.unlisted.labels.icalendar'), feedUrl);
+  await preview.setOnline(false);
   await preview.pressButton(t('university.unlisted.import'));
+  await preview.waitForText(t('common.errors.network'));
+  await preview.capture('universityList-link-offline');
+  await preview.setOnline(true);
+
+  const releaseRequests = await holdRequests(preview, 'portals');
+  await preview.pressButton(t('university.unlisted.import'));
+  await preview.capture('universityList-link-loading');
+  releaseRequests();
   await preview.waitForText(t('university.progress.doneTitle'));
   await preview.capture('universityList-link-imported');
 }

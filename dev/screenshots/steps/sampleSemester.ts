@@ -104,6 +104,7 @@ export function listSampleEvents(records: SampleRecords): EventRecord[] {
     { title: 'Study group', room: 'Library', ...getTimes(3, 14, 15.5) },
     { title: 'Dentist', ...getTimes(9, 12, 13.5) },
     { title: 'Hackathon', room: 'Foyer', ...getTimes(11, 19, 26) },
+    { title: 'Long run', ...getTimes(13, 9, 10.5) },
     { title: 'Career fair', allDay: true, ...getTimes(9, 0, 48) },
     { title: 'Exam registration period', allDay: true, ...getTimes(7, 0, 60 * 24) },
   ].map((fields, index): EventRecord => ({
