@@ -11,6 +11,15 @@ import { z } from 'zod';
 /** Cloud Functions by deployed name. */
 export type FunctionGroup = Record<string, unknown>;
 
+export function parseRequest<Request>(
+  contract: CallableContract<Request, unknown>,
+  data: unknown,
+): Request {
+  const request = contract.requestSchema.safeParse(data);
+  if (!request.success) throw new HttpsError('invalid-argument', z.prettifyError(request.error));
+  return request.data;
+}
+
 /** Wraps `handleRequest` with the sign-in check and the contract's request validation. */
 export function createCallable<Request, Response>(
   contract: CallableContract<Request, Response>,
@@ -21,8 +30,6 @@ export function createCallable<Request, Response>(
     if (auth === undefined) {
       throw new HttpsError('unauthenticated', `${contract.name} requires a signed-in user`);
     }
-    const request = contract.requestSchema.safeParse(data);
-    if (!request.success) throw new HttpsError('invalid-argument', z.prettifyError(request.error));
-    return handleRequest(auth.uid, request.data, auth.token);
+    return handleRequest(auth.uid, parseRequest(contract, data), auth.token);
   });
 }

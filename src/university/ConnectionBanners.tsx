@@ -14,7 +14,7 @@ import { usePortalAction } from './usePortalAction';
 /** One failure is retried quietly, unless nothing was imported yet or only the student can fix it. */
 function hasLastingFailure(status: PortalStatus): boolean {
   const { importFailure, importFailureCount, lastImportAt } = status;
-  if (importFailure === null) return false;
+  if (importFailure === null || status.isImporting) return false;
   return importFailureCount > 1 || lastImportAt === null || importFailure === 'action_required';
 }
 

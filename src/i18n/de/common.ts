@@ -62,6 +62,10 @@ export const common: typeof english = {
     crash:
       'In Belfry ist ein Fehler aufgetreten. Was du gespeichert hast, ist noch auf diesem Handy.',
   },
+  stale: {
+    offline: 'Du bist offline und siehst den zuletzt gespeicherten Stand.',
+    notUpdating: 'Gerade kommt nichts Neues an. Belfry versucht es weiter.',
+  },
   sync: {
     pending: 'Auf diesem Handy gespeichert. Wird synchronisiert, sobald du online bist.',
     failed: 'Auf diesem Handy gespeichert, aber noch nicht synchronisiert.',

@@ -69,6 +69,8 @@ export const university: typeof english = {
     invalidTitle: 'Der Link lässt sich nicht öffnen',
     invalidMessage: 'Er ist keine Webadresse.',
     appLink: 'Diese Seite möchte eine andere App öffnen.',
+    downloading: 'Die Datei wird heruntergeladen …',
+    downloadUnavailable: 'Diese Datei lässt sich nur in deinem Browser herunterladen.',
     openApp: 'Öffnen',
   },
   progress: {

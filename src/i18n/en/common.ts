@@ -60,6 +60,10 @@ export const common = {
     unexpected: 'That didn’t work. Please try again.',
     crash: 'Belfry ran into a problem. What you saved is still on this phone.',
   },
+  stale: {
+    offline: 'You’re offline. This is what was saved on your phone.',
+    notUpdating: 'Updates aren’t coming through. Belfry keeps trying.',
+  },
   sync: {
     pending: 'Saved on this phone. It syncs when you’re online.',
     failed: 'Saved on this phone, but not synced yet.',

@@ -66,6 +66,8 @@ export const university = {
     invalidTitle: 'This link can’t be opened',
     invalidMessage: 'It isn’t a web address.',
     appLink: 'This page wants to open another app.',
+    downloading: 'Downloading the file…',
+    downloadUnavailable: 'This file can’t be downloaded here. Use your browser.',
     openApp: 'Open',
   },
   progress: {
