@@ -53,7 +53,7 @@ export function Banner({ tone, message, detail, icon, action }: BannerProps): Re
             <Pill label={action.label} tone={tone} isOnTint />
           </Touchable>
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }
