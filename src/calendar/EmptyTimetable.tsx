@@ -15,7 +15,7 @@ export function EmptyTimetable({ onAddEvent }: { onAddEvent: () => void }): Reac
   const status = useTimetableStatus();
   const connectionId = usePrimaryConnection()?.id;
   const { onRefresh } = useImportRefresh();
-  if (status === 'importing') return <SkeletonRows rowCount={3} />;
+  if (status === 'loading') return <SkeletonRows rowCount={3} />;
 
   const texts = {
     title: t(`calendar.empty.${status}.title`),

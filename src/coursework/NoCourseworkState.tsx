@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../services/scopes';
+import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import type { Action } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -10,6 +12,7 @@ import { useConnections } from '../university/connectionCollection';
 import { describeFailure, getPortalName } from '../university/describePortal';
 import { useImportRefresh } from '../university/useImportRefresh';
 import { usePortalAction } from '../university/usePortalAction';
+import { getCourseworkCollection } from './courseworkCollection';
 import { getImportState, type PortalProblem } from './getImportState';
 import { useCourseworkPortals } from './useCourseworkPortals';
 
@@ -53,7 +56,8 @@ export function NoCourseworkState({ addAction }: { addAction: Action }): ReactNo
   const hasConnection = useConnections().length > 0;
   const state = getImportState(useCourseworkPortals());
   const { onRefresh } = useImportRefresh();
-  if (state.kind === 'importing') return <SkeletonRows />;
+  const isFirstPullPending = useIsFirstPullPending(getCourseworkCollection(useAccount()));
+  if (isFirstPullPending || state.kind === 'importing') return <SkeletonRows />;
   if (state.kind === 'failed' || state.kind === 'signedOut') {
     return <PortalProblemState problem={state} addAction={addAction} />;
   }

@@ -2,15 +2,19 @@ import { groupBy } from '@belfry/core/import/groupBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCourseCollection } from '../courses/courseCollection';
 import { CourseRow } from '../courses/CourseRow';
 import { useCourses } from '../courses/courses';
 import { useCoursework } from '../coursework/coursework';
 import type { ScreenProps } from '../navigation/types';
+import { useAccount } from '../services/scopes';
+import { useIsFirstPullPending } from '../sync/useIsFirstPullPending';
 import { RowGroupItem } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, ScrollScreen } from '../ui/Screen';
 import { ScreenList } from '../ui/ScreenList';
+import { SkeletonRows } from '../ui/SkeletonRows';
 import { StackHeader } from '../ui/StackHeader';
 
 export function CoursesScreen({ navigation }: ScreenProps<'Courses'>): ReactNode {
@@ -18,6 +22,7 @@ export function CoursesScreen({ navigation }: ScreenProps<'Courses'>): ReactNode
   const courses = [...useCourses().values()].sort(
     (first, second) => Number(first.hidden) - Number(second.hidden),
   );
+  const isFirstPullPending = useIsFirstPullPending(getCourseCollection(useAccount()));
   const openItems = useCoursework().filter((item) => !item.done);
   const openItemsByCourse = groupBy(openItems, (item) => item.courseId);
 
@@ -27,23 +32,22 @@ export function CoursesScreen({ navigation }: ScreenProps<'Courses'>): ReactNode
   };
   const header = (
     <StackHeader title={t('courses.title')}>
-      <IconButton
-        icon="add"
-
-        label={t('courses.add')}
-        onPress={addAction.onPress}
-      />
+      <IconButton icon="add" label={t('courses.add')} onPress={addAction.onPress} />
     </StackHeader>
   );
   if (courses.length === 0) {
     return (
       <ScrollScreen header={header}>
-        <EmptyState
-          icon="school-outline"
-          title={t('courses.emptyTitle')}
-          message={t('courses.empty')}
-          action={addAction}
-        />
+        {isFirstPullPending ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon="school-outline"
+            title={t('courses.emptyTitle')}
+            message={t('courses.empty')}
+            action={addAction}
+          />
+        )}
       </ScrollScreen>
     );
   }

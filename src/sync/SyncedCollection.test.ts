@@ -191,3 +191,24 @@ describe('two phones', () => {
     expect((await readDocument(`events/${event.id}`)).hidden).toBe(true);
   });
 });
+
+describe('the first pull', () => {
+  const isFirstPullPending = (app) => app.events.listenerState.getState().isFirstPullPending;
+
+  it('is pending on a new phone until the server has answered', async () => {
+    const { app } = await startOnePhone();
+    expect(isFirstPullPending(app)).toBe(true);
+
+    await app.events.waitForFirstPull();
+
+    expect(isFirstPullPending(app)).toBe(false);
+  });
+
+  it('is not pending again after a restart', async () => {
+    const { app } = await startOnePhone();
+    await app.events.waitForFirstPull();
+    await app.close();
+
+    expect(isFirstPullPending(await startApp(app.phone))).toBe(false);
+  });
+});

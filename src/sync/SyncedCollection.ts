@@ -43,8 +43,8 @@ interface SyncedCollectionOptions<Value> extends RecordStoreOptions<Value> {
 export class SyncedCollection<Value extends SyncedRecord> {
   /** Includes tombstones. */
   readonly store: RecordStore<Value>;
+  readonly listenerState = createStore(() => ({ isCurrent: false, isFirstPullPending: false }));
   private readonly pullState: StoreApi<z.infer<typeof pullStateSchema>>;
-  private readonly listenerState = createStore(() => ({ isCurrent: false }));
   private newestUpdatedAt: number;
 
   constructor(
@@ -58,7 +58,9 @@ export class SyncedCollection<Value extends SyncedRecord> {
       initialState: { cursorMs: null },
     });
     if (this.store.hasQuarantinedPartition) this.pullState.setState({ cursorMs: null });
-    this.newestUpdatedAt = this.pullState.getState().cursorMs ?? 0;
+    const { cursorMs } = this.pullState.getState();
+    this.newestUpdatedAt = cursorMs ?? 0;
+    this.listenerState.setState({ isFirstPullPending: cursorMs === null });
   }
 
   find(id: string): Value | undefined {
@@ -130,7 +132,10 @@ export class SyncedCollection<Value extends SyncedRecord> {
     );
     return listenToQuery(changesQuery, {
       next: (snapshot) => this.applySnapshot(snapshot),
-      error: (error) => services.logger.logError(`Pulling ${this.options.name} failed`, error),
+      error: (error) => {
+        this.listenerState.setState({ isFirstPullPending: false });
+        services.logger.logError(`Pulling ${this.options.name} failed`, error);
+      },
     });
   }
 
@@ -146,7 +151,10 @@ export class SyncedCollection<Value extends SyncedRecord> {
     }
     if (pulledRecords.size > 0) this.storePulledRecords(pulledRecords);
     if (!snapshot.metadata.fromCache) this.advanceCursor(snapshot);
-    this.listenerState.setState({ isCurrent: !snapshot.metadata.fromCache });
+    this.listenerState.setState({
+      isCurrent: !snapshot.metadata.fromCache,
+      isFirstPullPending: false,
+    });
   }
 
   private advanceCursor({ metadata }: QuerySnapshot): void {

@@ -7,7 +7,12 @@ import { Banner } from '../ui/Banner';
 import { hasSignIn } from './connectedPortal';
 import { useConnections } from './connectionCollection';
 import { describeFailure, getPortalName } from './describePortal';
-import { needsSignIn, usePortalStatuses, type PortalStatus } from './portalStatus';
+import {
+  getOldestImportAt,
+  needsSignIn,
+  usePortalStatuses,
+  type PortalStatus,
+} from './portalStatus';
 import { useDataAge } from './useDataAge';
 import { usePortalAction } from './usePortalAction';
 
@@ -28,9 +33,15 @@ function describeSignIn(t: TFunction, status: PortalStatus, portalCount: number)
   return t('university.banners.expired', { portal });
 }
 
-function PortalBanner({ status, message }: { status: PortalStatus; message: string }): ReactNode {
+interface PortalBannerProps {
+  status: PortalStatus;
+  message: string;
+  lastImportAt: number | null;
+}
+
+function PortalBanner({ status, message, lastImportAt }: PortalBannerProps): ReactNode {
   const action = usePortalAction(status);
-  const dataAge = useDataAge(status.lastImportAt);
+  const dataAge = useDataAge(lastImportAt);
   return <Banner tone="warning" message={message} detail={dataAge} action={action} />;
 }
 
@@ -41,12 +52,24 @@ function ConnectionBanner({ connection }: { connection: Connection }): ReactNode
   const [signedOutPortal] = signedOutPortals;
   if (signedOutPortal !== undefined) {
     const message = describeSignIn(t, signedOutPortal, signedOutPortals.length);
-    return <PortalBanner status={signedOutPortal} message={message} />;
+    return (
+      <PortalBanner
+        status={signedOutPortal}
+        message={message}
+        lastImportAt={getOldestImportAt(signedOutPortals)}
+      />
+    );
   }
   const failedPortal = statuses.find(hasLastingFailure);
   if (!failedPortal?.importFailure) return null;
   const message = describeFailure(t, failedPortal, failedPortal.importFailure);
-  return <PortalBanner status={failedPortal} message={message} />;
+  return (
+    <PortalBanner
+      status={failedPortal}
+      message={message}
+      lastImportAt={failedPortal.lastImportAt}
+    />
+  );
 }
 
 /** At most one banner per university: a needed sign-in, or else a failing import. */
