@@ -30,6 +30,7 @@ export const jobReasonSchema = z.enum([
   'closed',
   'target_missing',
   'input_required',
+  'pin_unconfirmed',
   'captcha',
   'session_expired',
   'portal_unavailable',

@@ -39,3 +39,17 @@ export function createRequest(
 ): RegistrationRequest {
   return { targetExternalId, pin, options: { studyCode: null, slotStartsAt: null } };
 }
+
+/** Replaces the response to the next request whose path ends with `pathSuffix`. */
+export function addFault(
+  banner: BannerSimulator,
+  pathSuffix: string,
+  response: BannerSimulator['faults'][number]['response'],
+  isProcessed = false,
+): void {
+  banner.faults.push({
+    matchesRequest: ({ url }) => url.pathname.endsWith(pathSuffix),
+    response,
+    isProcessed,
+  });
+}

@@ -12,8 +12,12 @@ async function findEarlierResult(runner: JobRunner, job: StoredJob): Promise<Job
 
   runner.onEvent(job.id, { step: 'takeover', at: nowMs });
   const result = await readEnrolmentResult(runner, job);
-  if (result !== null || nowMs < job.runAt + ATTEMPT_WINDOW_MS) return result;
-  return { reason: 'result_unknown', portalMessage: null };
+  if (result !== null) return result;
+  if (nowMs >= job.runAt + ATTEMPT_WINDOW_MS)
+    return { reason: 'result_unknown', portalMessage: null };
+  // The portal's response to the PIN is lost, and repeating a wrong PIN can lock the student out.
+  const hasSentPin = job.state === 'running' && job.pin !== null;
+  return hasSentPin ? { reason: 'pin_unconfirmed', portalMessage: null } : null;
 }
 
 /** Ends each job that an earlier worker may have completed, and returns those that need attempts. */

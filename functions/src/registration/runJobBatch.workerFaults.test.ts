@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@belfry/core/time/durations';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { startBannerSimulator } from '../../../dev/simulators/banner/startBannerSimulator';
 import {
   createRefundedOutcome,
   REGISTERED_ONCE,
@@ -64,6 +65,19 @@ it.each([
     expect(await backend.student.readOutcome(backend.job)).toEqual(expected);
   },
 );
+
+it('does not send the PIN of a job that a dead worker had started', async () => {
+  const { services, simulator, student, job, dispatchAt } = await startWithJob({
+    startSimulator: startBannerSimulator,
+    pin: '482913',
+  });
+  await services.firestore.doc(`jobs/${job.id}`).update({ state: 'running' });
+
+  await dispatchAt(job.runAt + MINUTE_MS);
+
+  expect(simulator.requests.filter(({ body }) => body.includes('altPin='))).toEqual([]);
+  expect(await student.readOutcome(job)).toEqual(createRefundedOutcome('pin_unconfirmed'));
+});
 
 it('recreates nothing when the account is deleted while the worker waits', async () => {
   const { services, job, dispatchAt } = await startWithJob();

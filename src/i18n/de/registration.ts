@@ -183,6 +183,7 @@ export const registration: typeof english = {
     closed: 'Die Anmeldung war schon vorbei',
     target_missing: 'Wird nicht mehr angeboten',
     input_required: 'Das Portal braucht weitere Angaben',
+    pin_unconfirmed: 'PIN nicht bestätigt, zum Schutz vor einer Sperre gestoppt',
     captcha: 'Das Portal hat ein CAPTCHA verlangt',
     session_expired: 'Uni-Sitzung abgelaufen',
     portal_unavailable: 'Portal nicht erreichbar',

@@ -177,6 +177,7 @@ export const registration = {
     closed: 'Registration had closed',
     target_missing: 'No longer listed',
     input_required: 'The portal needs more details',
+    pin_unconfirmed: 'PIN not confirmed, stopped to avoid a lockout',
     captcha: 'The portal asked for a CAPTCHA',
     session_expired: 'University session expired',
     portal_unavailable: 'Portal unavailable',

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { DEMO_TARGETS } from '../../../../dev/simulators/banner/demoTargets';
 import { CAPTCHA_RESPONSE } from '../../../../dev/simulators/banner/pages';
-import { createRequest, it } from '../../../../dev/simulators/banner/testFixtures';
+import { addFault, createRequest, it } from '../../../../dev/simulators/banner/testFixtures';
 import {
   createHtmlResponse,
   createJsonResponse,
@@ -14,14 +14,6 @@ import { readEnrolment } from './enrolment';
 const REQUEST = createRequest(DEMO_TARGETS.open);
 const NON_BINDING_STEPS = ['/search', '/classRegistration', '/addCRNRegistrationItems'];
 const STEPS = [...NON_BINDING_STEPS, '/batch'];
-
-function addFault(banner, step, response, isProcessed = false) {
-  banner.faults.push({
-    matchesRequest: ({ url }) => url.pathname.endsWith(step),
-    response,
-    isProcessed,
-  });
-}
 
 async function getAttemptReason(context) {
   const [outcome] = await attemptRegistration(context, [REQUEST]);

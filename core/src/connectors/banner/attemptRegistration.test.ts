@@ -142,19 +142,6 @@ describe('after the opening', () => {
     ]);
   });
 
-  it.for([
-    ['123456', 'registered'],
-    [' 123456 ', 'registered'],
-    ['654321', 'not_eligible'],
-    [null, 'input_required'],
-  ])('reports an attempt with the PIN "%s" as %s', async ([pin, reason], { banner, context }) => {
-    banner.getStudent(USERNAME).pin = '123456';
-
-    expect(await attemptRegistration(context, [createRequest(open, pin)])).toMatchObject([
-      { reason },
-    ]);
-  });
-
   it('keeps the session when the term stays closed without a refusal', async ({
     banner,
     context,

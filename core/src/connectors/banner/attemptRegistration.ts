@@ -1,23 +1,12 @@
 import { classifyAttemptError } from '../attemptErrors';
 import type { PortalContext } from '../portalContext';
 import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnector';
-import { getCampusLocale } from './campusTime';
 import { getEnrolment } from './enrolment';
 import { parseSectionId, type SectionKey } from './externalIds';
-import {
-  createOutcome,
-  findStagingRefusal,
-  findTermRefusal,
-  getSubmissionOutcome,
-} from './outcomes';
+import { openRegistrationPage } from './openRegistrationPage';
+import { createOutcome, findStagingRefusal, getSubmissionOutcome } from './outcomes';
 import { parseSummaryModels } from './parsePage';
-import {
-  fetchRegistrationPage,
-  openTerm,
-  saveTerm,
-  stageSections,
-  submitModels,
-} from './registrationSteps';
+import { saveTerm, stageSections, submitModels } from './registrationSteps';
 import { tryParseJson } from './responses';
 import {
   STATUS,
@@ -122,19 +111,10 @@ async function submitBatch(
 }
 
 async function registerBatch(context: PortalContext, batch: Batch): Promise<void> {
-  if (context.sessionValues.synchronizerToken === undefined) await verifySession(context);
-  const access = await openTerm(context, batch.term, batch.pin);
-  const refusal = findTermRefusal(access, {
-    locale: getCampusLocale(context),
-    nowMs: context.clock.getNowMs(),
-    hasPin: batch.pin !== null,
-  });
-  if (refusal) return setRemainingOutcomes(batch, () => refusal);
+  const page = await openRegistrationPage(context, batch.term, batch.pin);
+  if (typeof page !== 'string') return setRemainingOutcomes(batch, () => page);
 
-  const html = await fetchRegistrationPage(context);
-  if (html === null) return setRemainingOutcomes(batch, () => createOutcome('not_open'));
-
-  const models = await stageBatch(context, batch, parseSummaryModels(html));
+  const models = await stageBatch(context, batch, parseSummaryModels(page));
   if (models.length === 0) return;
   const rows = await submitBatch(context, models);
   setRemainingOutcomes(batch, (crn) => getSubmissionOutcome(rows, crn));

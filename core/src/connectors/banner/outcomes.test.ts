@@ -48,8 +48,19 @@ it.each([
     studentEligValid: false,
     studentEligFailures: ['You can register from 11/16/2026 08:30 AM to 03/22/2027 11:59 PM'],
   },
-])('maps the term refusal %j to not_open', (access) => {
+])('maps the term refusal %j to not_open without a PIN', (access) => {
   expect(findTermRefusal(access, { locale: LOCALE, nowMs: 0 }).reason).toBe('not_open');
+});
+
+it.each([
+  ['Time tickets prevent registration at this time.', 'not_open'],
+  ['Term not eligible for registration', 'not_open'],
+  ['Puede inscribirse del 16/11/2026 08:30 al 22/03/2027 23:59', 'not_open'],
+  ['No tiene turno de inscripción.', 'pin_unconfirmed'],
+])('maps the term refusal "%s" to %s with a PIN', (line, expected) => {
+  const access = { studentEligValid: false, studentEligFailures: [line] };
+
+  expect(findTermRefusal(access, { locale: LOCALE, nowMs: 0, hasPin: true }).reason).toBe(expected);
 });
 
 it.each([

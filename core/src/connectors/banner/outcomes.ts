@@ -11,6 +11,7 @@ import {
 
 const INELIGIBLE_PATTERN = /\bholds?\b|re-?admission|student status|academic sta/i;
 const PIN_PATTERN = /\bPIN\b/i;
+const NOT_OPEN_PATTERN = /time ticket|you can register from|term not eligible/i;
 const CAPACITY_PATTERN = /closed|wait\s?list|reserved/i;
 const LINK_PATTERN = /\blink|co-?req/i;
 
@@ -22,8 +23,8 @@ export function createOutcome(
 }
 
 /**
- * Null when the term is open. A refusal in unknown words counts as `not_open`, which is retried and
- * refunded.
+ * Null when the term is open. A refusal in unknown words counts as `not_open`, which is retried,
+ * unless it can be the response to a wrong PIN.
  */
 export function findTermRefusal(
   access: TermAccess,
@@ -37,7 +38,11 @@ export function findTermRefusal(
     return createOutcome(hasPin ? 'not_eligible' : 'input_required', message);
   }
   const ticket = findTimeTicket(lines, locale, nowMs);
-  return createOutcome(ticket !== null && ticket.endsAt <= nowMs ? 'closed' : 'not_open', message);
+  if (ticket !== null && ticket.endsAt <= nowMs) return createOutcome('closed', message);
+  const isBeforeOpening =
+    (ticket !== null && nowMs < ticket.startsAt) ||
+    (lines.length > 0 && lines.every((line) => NOT_OPEN_PATTERN.test(line)));
+  return createOutcome(hasPin && !isBeforeOpening ? 'pin_unconfirmed' : 'not_open', message);
 }
 
 /** The shape of a prompt for dates or an add code is unknown; one that names no CRN applies to all. */
