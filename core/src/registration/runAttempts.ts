@@ -66,17 +66,11 @@ async function resolveOutcome(
 async function submitAttempts(
   runner: JobRunner,
   attempts: PendingAttempt[],
-  sendTimeMs: number,
+  startedAt: number,
 ): Promise<PendingAttempt[]> {
   const { context, registrationPortal, onEvent, onResult } = runner;
-  const startedAt = Math.max(context.clock.getNowMs(), sendTimeMs);
   const jobs = attempts.map(({ job }) => job);
-  // The first request is issued before any listener runs.
-  const submission = registrationPortal.registration.attemptRegistration(context, jobs);
-  for (const { job, attemptNumber } of attempts) {
-    if (attemptNumber === 1) onEvent(job.id, { step: 'started', at: startedAt });
-  }
-  const outcomes = await submission;
+  const outcomes = await registrationPortal.registration.attemptRegistration(context, jobs);
   const endedAt = context.clock.getNowMs();
 
   const retries: PendingAttempt[] = [];
@@ -117,6 +111,7 @@ export async function runAttempts(
     attemptNumber: 1,
     sendTimeMs: getSendTimeMs(job.runAt, estimate),
   }));
+  const startedJobIds = new Set<string>();
   while (queue.length > 0) {
     const sendTimeMs = Math.min(...queue.map((attempt) => attempt.sendTimeMs));
     const dueAttempts = queue.filter((attempt) => attempt.sendTimeMs === sendTimeMs);
@@ -126,7 +121,15 @@ export async function runAttempts(
     await warmUp(runner, dueJobs, sendTimeMs);
     await waitForStart(runner, sendTimeMs);
     if (runner.isAborted()) return;
-    const retries = await submitAttempts(runner, attempts, sendTimeMs);
+    const startedAt = Math.max(runner.context.clock.getNowMs(), sendTimeMs);
+    // The first request is issued before any listener runs.
+    const submission = submitAttempts(runner, attempts, startedAt);
+    // A job that waits behind this submission starts too, or the server would give up on it.
+    for (const { job } of queue.filter((attempt) => attempt.sendTimeMs <= startedAt)) {
+      if (!startedJobIds.has(job.id)) runner.onEvent(job.id, { step: 'started', at: startedAt });
+      startedJobIds.add(job.id);
+    }
+    const retries = await submission;
     queue = [...queue.filter((attempt) => !attempts.includes(attempt)), ...retries];
   }
 }

@@ -198,7 +198,23 @@ describe('several jobs', () => {
     expect(portal.listPathsAfterOpening()).toEqual(['attempt/a+b', 'attempt/b']);
   });
 
-  it('does not hold up later jobs while one waits for its retry', async () => {
+  it('starts a job while it waits behind the hanging request of another', async () => {
+    const portal = await runScript({ hangingPaths: ['attempt/a'] }, [
+      createJob('a'),
+      createJob('b'),
+    ]);
+
+    const eventsAfterOpening = portal.events.filter(
+      ({ step }) => step === 'started' || step === 'attempt',
+    );
+    expect(eventsAfterOpening.slice(0, 3)).toMatchObject([
+      { jobId: 'a', step: 'started' },
+      { jobId: 'b', step: 'started' },
+      { jobId: 'a', step: 'attempt' },
+    ]);
+  });
+
+  it('does not delay later jobs while one waits for its retry', async () => {
     const jobs = [createJob('a'), createJob('b'), createJob('c', RUN_AT + 1000)];
 
     const portal = await runScript({ outcomes: ['not_open', 'registered'] }, jobs);

@@ -45,6 +45,14 @@ it('sends nothing when the app is opened after the opening', async () => {
   expect(portal.results.a.reason).toBe('app_closed');
 });
 
+it('registers late when the app was open at the opening', async () => {
+  const portal = createScriptedPortal({ leadMs: -30_000 });
+
+  await runLocalJob(portal, { runningSinceMs: RUN_AT - 1 });
+
+  expect(portal.results.a.reason).toBe('registered');
+});
+
 it('sends nothing when a suspended app resumes after the opening', async () => {
   const portal = createScriptedPortal();
   interruptSleep(portal, RUN_AT - 20_000, () => (portal.clock.nowMs = RUN_AT + 500));

@@ -24,6 +24,8 @@ interface LocalRunOptions extends Pick<JobRunner, 'registrationPortal' | 'onEven
   transport: PortalTransport;
   /** To be aborted when the app leaves the foreground. No request starts after that. */
   signal: AbortSignal;
+  /** Since when the app has run without an interruption. */
+  runningSinceMs: number;
 }
 
 /**
@@ -93,16 +95,16 @@ export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSess
     },
   };
   const listUnfinishedJobs = (): RunnableJob[] => jobs.filter(({ id }) => !finishedJobIds.has(id));
-  const failMissedJobs = (): void => {
+  const failMissedJobs = (interruptedUntilMs: number): void => {
     for (const { id, runAt } of listUnfinishedJobs()) {
-      if (startedJobIds.has(id) || clock.getNowMs() >= runAt) {
+      if (startedJobIds.has(id) || runAt < interruptedUntilMs) {
         runner.onResult(id, { reason: 'app_closed', portalMessage: null });
       }
     }
   };
 
-  failMissedJobs();
+  failMissedJobs(options.runningSinceMs);
   await runJobs(runner, listUnfinishedJobs());
-  failMissedJobs();
+  failMissedJobs(clock.getNowMs());
   return exportSession(context);
 }

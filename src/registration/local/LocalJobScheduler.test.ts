@@ -125,12 +125,32 @@ it('registers when the app is opened 19 s before runAt and its first request tim
   await waitForStoredJob(job, { result: { reason: 'registered' } });
 });
 
+it('runs a job whose runAt passed while the portal hung for an earlier job', async () => {
+  const { account, phone, job, createJob, moveJobs, advanceClock } = await startWithLocalJob();
+  const laterJob = await createJob(TISS_DEMO_TARGETS.course);
+  const { clock, transport } = phone;
+  phone.transport = async (request) => {
+    const isAttempt =
+      request.url.includes('groupList') &&
+      clock.getNowMs() > listJobs(account)[0].runAt - SECOND_MS;
+    if (!isAttempt) return transport(request);
+    await advanceClock(request.timeoutMs);
+    throw new PortalError('unreachable', `Request exceeded timeoutMs ${request.timeoutMs}`);
+  };
+
+  await moveJobs([laterJob], 200 * SECOND_MS);
+  await moveJobs([job]);
+
+  await waitForStoredJob(job, { result: { reason: 'portal_unavailable' } });
+  await waitForStoredJob(laterJob, { result: { reason: 'registered' } });
+});
+
 it('reports a result that was reached offline when the network returns', async () => {
-  const { account, phone, job, moveJobs } = await startWithLocalJob();
+  const { account, phone, job, moveJobs, advanceClock } = await startWithLocalJob();
   await moveJobs([job], 10 * MINUTE_MS);
   await waitForLogEntry(job, { step: 'target_check' });
   await phone.setOnline(false);
-  await phone.clock.sleep(listJobs(account)[0].runAt - phone.clock.getNowMs());
+  await advanceClock(listJobs(account)[0].runAt - phone.clock.getNowMs());
   await waitForAssertion(() => expect(listJobs(account)[0].state).toBe('failed'));
 
   await phone.setOnline(true);

@@ -15,6 +15,7 @@ import {
   type RegistrationConnection,
 } from '../registrationConnections';
 import { checkPortal, findBlocker, reportDeviceCheck } from './checkLocalJobs';
+import { createUptimeTracker } from './createUptimeTracker';
 import { getDeviceId } from './deviceId';
 import { reportResult } from './jobReports';
 import { planLocalJobs, type Blocker } from './planLocalJobs';
@@ -30,10 +31,13 @@ export class LocalJobScheduler {
   private readonly runsByConnectionId = new Map<string, ActiveRun>();
   private readonly reportedBlockersByJobId = new Map<string, Blocker | null>();
   private readonly checkedJobIds = new Set<string>();
+  private readonly getRunningSinceMs: () => number;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isKeepingAwake = false;
 
-  constructor(private readonly account: AccountScope) {}
+  constructor(private readonly account: AccountScope) {
+    this.getRunningSinceMs = createUptimeTracker(account.services);
+  }
 
   start(): Unsubscribe {
     const { appState, network } = this.account.services;
@@ -71,8 +75,7 @@ export class LocalJobScheduler {
       if (this.shouldAbortRun(connectionId, run)) run.controller.abort();
     }
     for (const [connectionId, connectionJobs] of groupBy(jobs, (job) => job.connectionId)) {
-      if (!this.runsByConnectionId.has(connectionId))
-        this.updateConnection(connectionId, connectionJobs);
+      this.updateConnection(connectionId, connectionJobs);
     }
   }
 
@@ -93,8 +96,15 @@ export class LocalJobScheduler {
   private updateConnection(connectionId: string, openJobs: RegistrationJob[]): void {
     const connection = findRegistrationConnection(this.account, connectionId);
     const blocker = findBlocker(this.account, connection);
-    const plan = planLocalJobs(openJobs, blocker, this.account.services.clock.getNowMs());
+    const run = this.runsByConnectionId.get(connectionId);
+    const waitingJobs = openJobs.filter((job) => !run?.jobs.some(({ id }) => id === job.id));
+    const plan = planLocalJobs(waitingJobs, {
+      blocker,
+      nowMs: this.account.services.clock.getNowMs(),
+      runningSinceMs: this.getRunningSinceMs(),
+    });
     if (plan.action === 'fail') return this.failJobs(plan.jobs, plan.reason);
+    if (run !== undefined) return;
 
     for (const job of plan.jobs) this.reportBlockerChange(job.id, blocker);
     if (connection === undefined || blocker !== null) return;
@@ -124,7 +134,12 @@ export class LocalJobScheduler {
     const controller = new AbortController();
     this.runsByConnectionId.set(connection.id, { jobs, controller });
     try {
-      await runOnPhone(this.account, { connection, jobs, signal: controller.signal });
+      await runOnPhone(this.account, {
+        connection,
+        jobs,
+        signal: controller.signal,
+        getRunningSinceMs: this.getRunningSinceMs,
+      });
     } catch (error) {
       this.account.services.logger.logError('Running Local Mode jobs failed', error);
       // Another run could repeat a binding request.

@@ -26,10 +26,11 @@ const RESERVATION_LEAD_MS = 900;
 /** Covers the requests of one attempt, and limits how long the app's clocks stand still. */
 const RESERVATION_DURATION_MS = 3 * SECOND_MS;
 
-export interface PhoneRun {
+interface PhoneRun {
   connection: RegistrationConnection;
   jobs: RegistrationJob[];
   signal: AbortSignal;
+  getRunningSinceMs: () => number;
 }
 
 interface RunRecorder extends Pick<JobRunner, 'onEvent' | 'onResult'> {
@@ -84,7 +85,7 @@ function verifySessionBeforeRun(
 /** Without a session it sends nothing, and the jobs stay open for a student who signs in again. */
 async function runWithSession(
   account: AccountScope,
-  { connection, jobs, signal }: PhoneRun,
+  { connection, jobs, signal, getRunningSinceMs }: PhoneRun,
   { onEvent, onResult }: RunRecorder,
 ): Promise<void> {
   const { clock, transport } = account.services;
@@ -104,6 +105,7 @@ async function runWithSession(
     clock,
     transport,
     signal,
+    runningSinceMs: getRunningSinceMs(),
     onEvent,
     onResult,
   });

@@ -116,7 +116,7 @@ export function createScriptedPortal({
     requests,
     events,
     results,
-    localOptions: { ...options, signal: new AbortController().signal },
+    localOptions: { ...options, signal: new AbortController().signal, runningSinceMs: clock.nowMs },
     runner: { ...options, ...deadline, context, timerResolutionMs: 0, isAborted: () => false },
     listRequests: (prefix) => requests.filter(({ path }) => path.startsWith(prefix)),
     listPathsAfterOpening: () =>

@@ -19,6 +19,7 @@ const { firestore } = serverServices;
 const CONNECTOR_SUPPORTS = { timetable: false, coursework: false, registration: true };
 /** Inside the last 2 minutes, so that the phone starts its run at once. */
 const RUN_LEAD_TIME_MS = 110 * SECOND_MS;
+const CLOCK_STEP_MS = 2 * SECOND_MS;
 
 /** The first call of a Cloud Function starts a process. */
 export function waitForAssertion(assertion) {
@@ -106,7 +107,24 @@ export async function startWithLocalJob({ portalKind = 'tiss', pin = null } = {}
     await batch.commit();
   }
 
+  /** Skips time as an open app sees it: each state change stands in for the scheduler's timer. */
+  async function advanceClock(durationMs) {
+    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= CLOCK_STEP_MS) {
+      await phone.clock.sleep(Math.min(remainingMs, CLOCK_STEP_MS));
+      phone.appState.setState({ status: 'active' });
+    }
+  }
+
   const job = await createJob(portalKind === 'tiss' ? TISS_DEMO_TARGETS.group : DEMO_TARGETS.open);
   const countBindingRequests = () => simulator.requests.filter(simulator.isBindingRequest).length;
-  return { ...university, simulator, job, createJob, moveJobs, closeApp, countBindingRequests };
+  return {
+    ...university,
+    simulator,
+    job,
+    createJob,
+    moveJobs,
+    advanceClock,
+    closeApp,
+    countBindingRequests,
+  };
 }
