@@ -80,7 +80,8 @@ export class PortalClient {
   }
 
   private isOwnOrigin(url: string): boolean {
-    return new URL(url).origin === this.origin;
+    // `URL` is a slow polyfill on Hermes.
+    return url.startsWith(`${this.origin}/`) || new URL(url).origin === this.origin;
   }
 
   private async sendOnce(request: PortalRequest): Promise<PortalResponse> {

@@ -19,8 +19,8 @@ export interface JobChecker {
 export interface JobRunner extends JobChecker, Pick<DeadlineTransport, 'runWithDeadline'> {
   /** How late a timer of `context.clock` can fire. */
   timerResolutionMs: number;
-  /** Present when the transport can build requests ahead of time and send them on `sendSignal`. */
-  holdRequests?: (sendSignal: Promise<void>) => void;
+  /** Later requests are built at once, and sent when `sendSignal` resolves. */
+  holdRequests: (sendSignal: Promise<void>) => void;
   /** Once true, the run ends, and a job without an outcome gets no result. */
   isAborted: () => boolean;
   /** Called at most once for each job, under the same constraint as `onEvent`. */

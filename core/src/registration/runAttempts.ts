@@ -36,11 +36,11 @@ async function warmUp(runner: JobRunner, jobs: RunnableJob[], sendTimeMs: number
   if (hasTimeLeft()) await sendProbe(runner);
 }
 
-/** Resolves when the attempt may start, which is before `sendTimeMs` if its request is then held. */
+/** Resolves when the attempt may build its first request, which is then held until `sendTimeMs`. */
 async function waitForStart(runner: JobRunner, sendTimeMs: number): Promise<void> {
   const { clock } = runner.context;
-  if (!runner.holdRequests) return waitUntil(clock, sendTimeMs, runner);
   await waitUntil(clock, sendTimeMs - BUILD_LEAD_MS, runner);
+  if (runner.isAborted()) return;
   // Aborting must not release a held request early.
   runner.holdRequests(waitUntil(clock, sendTimeMs, { ...runner, isAborted: () => false }));
 }

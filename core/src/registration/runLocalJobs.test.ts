@@ -53,15 +53,21 @@ it('registers late when the app was open at the opening', async () => {
   expect(portal.results.a.reason).toBe('registered');
 });
 
-it('sends nothing when a suspended app resumes after the opening', async () => {
-  const portal = createScriptedPortal();
-  interruptSleep(portal, RUN_AT - 20_000, () => (portal.clock.nowMs = RUN_AT + 500));
+it.each([
+  [20_000, 500],
+  [100, 5000],
+])(
+  'sends nothing when the app is suspended from %i ms before the opening to %i ms after it',
+  async (leadMs, delayMs) => {
+    const portal = createScriptedPortal();
+    interruptSleep(portal, RUN_AT - leadMs, () => (portal.clock.nowMs = RUN_AT + delayMs));
 
-  await runLocalJob(portal);
+    await runLocalJob(portal);
 
-  expect(portal.listPathsAfterOpening()).toEqual([]);
-  expect(portal.results.a.reason).toBe('app_closed');
-});
+    expect(portal.listPathsAfterOpening()).toEqual([]);
+    expect(portal.results.a.reason).toBe('app_closed');
+  },
+);
 
 it('sends nothing more when the app was suspended during a request', async () => {
   const portal = createScriptedPortal();

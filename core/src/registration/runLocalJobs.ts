@@ -73,7 +73,11 @@ function watchForSuspension({ clock, transport, jobs, signal }: LocalRunOptions)
 export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSession> {
   const { registrationPortal, jobs, session, timeZone, language } = options;
   const { clock, isAborted, transport: watchedTransport } = watchForSuspension(options);
-  const { transport, runWithDeadline } = createDeadlineTransport(watchedTransport, clock);
+  let sendSignal = Promise.resolve();
+  const { transport, runWithDeadline } = createDeadlineTransport(
+    (request) => sendSignal.then(() => watchedTransport(request)),
+    clock,
+  );
   const { portal } = registrationPortal;
   const context = createPortalContext({ portal, timeZone, language, clock, transport, session });
   const startedJobIds = new Set<string>();
@@ -84,6 +88,7 @@ export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSess
     runWithDeadline,
     isAborted,
     timerResolutionMs: FRAME_TIMER_RESOLUTION_MS,
+    holdRequests: (signal) => (sendSignal = signal),
     onEvent: (jobId, event) => {
       if (event.step === 'started') startedJobIds.add(jobId);
       // A request that was refused here says nothing about the portal.

@@ -117,7 +117,15 @@ export function createScriptedPortal({
     events,
     results,
     localOptions: { ...options, signal: new AbortController().signal, runningSinceMs: clock.nowMs },
-    runner: { ...options, ...deadline, context, timerResolutionMs: 0, isAborted: () => false },
+    runner: {
+      ...options,
+      ...deadline,
+      context,
+      timerResolutionMs: 0,
+      isAborted: () => false,
+      // The virtual clock has already reached the send time when the signal is passed in.
+      holdRequests: () => {},
+    },
     listRequests: (prefix) => requests.filter(({ path }) => path.startsWith(prefix)),
     listPathsAfterOpening: () =>
       requests.filter(({ arrivalMs }) => arrivalMs >= 0).map(({ path }) => path),

@@ -9,6 +9,7 @@ import { parseSummaryModels } from './parsePage';
 import { saveTerm, stageSections, submitModels } from './registrationSteps';
 import { tryParseJson } from './responses';
 import {
+  compileAttemptSchemas,
   STATUS,
   submissionResultSchema,
   type RegistrationModel,
@@ -124,6 +125,7 @@ export async function prepareAttempt(
   context: PortalContext,
   requests: RegistrationRequest[],
 ): Promise<void> {
+  compileAttemptSchemas();
   await verifySession(context);
   for (const term of groupByTerm(requests).keys()) await saveTerm(context, term);
 }

@@ -84,8 +84,7 @@ export const termAccessSchema = z.object({
 });
 export type TermAccess = z.infer<typeof termAccessSchema>;
 
-/** A model is sent back whole, so this schema keeps unknown fields and transforms none. */
-export const registrationModelSchema = z.looseObject({
+const modelFieldsSchema = z.object({
   term: z.string(),
   courseReferenceNumber: z.string(),
   statusIndicator: z.string().nullish(),
@@ -93,14 +92,19 @@ export const registrationModelSchema = z.looseObject({
   selectedAction: z.string().nullish(),
   registrationActions: z
     .array(
-      z.looseObject({
+      z.object({
         courseRegistrationStatus: z.string().nullish(),
         voiceType: z.string().nullish(),
       }),
     )
     .nullish(),
 });
-export type RegistrationModel = z.infer<typeof registrationModelSchema>;
+export type RegistrationModel = z.infer<typeof modelFieldsSchema>;
+
+/** A model has hundreds of fields and is sent back whole, so this schema checks it and copies nothing. */
+export const registrationModelSchema = z.custom<RegistrationModel>(
+  (model) => modelFieldsSchema.safeParse(model).success,
+);
 
 export const stagingResultSchema = z.object({
   aaData: z.array(
@@ -115,6 +119,13 @@ export const stagingResultSchema = z.object({
   anyAuthorizationRequired: z.array(z.unknown()).nullish(),
 });
 export type StagingResult = z.infer<typeof stagingResultSchema>;
+
+/** zod compiles an object schema on first use, which must not happen between the requests of an attempt. */
+export function compileAttemptSchemas(): void {
+  const model = { term: '', courseReferenceNumber: '', registrationActions: [{}] };
+  termAccessSchema.parse({});
+  stagingResultSchema.parse({ aaData: [{ success: true, courseReferenceNumber: '', model }] });
+}
 
 const rowErrorSchema = z.object({ messageType: z.string().nullish(), message: textSchema });
 export type RowError = z.infer<typeof rowErrorSchema>;

@@ -5,7 +5,7 @@ import type { AttemptOutcome, RegistrationRequest } from '../RegistrationConnect
 import { submitForm } from './facesRequests';
 import { fetchOption } from './fetchRegistrationPage';
 import { CONFIRMATION_FORM_ID, fillConfirmation, type Confirmation } from './fillConfirmation';
-import { sliceForm } from './html';
+import { sliceForm } from './markup';
 import { classifyByOption, classifyMessage, classifyMissingButton, parseMessage } from './outcomes';
 import { isRegisterButton, listOptionButtons, parseStatus, parseWrapper } from './parseOption';
 import { readBody } from './responses';
@@ -18,22 +18,20 @@ async function requestConfirmation(
   const match = await fetchOption(context, targetExternalId);
   if (!match) return { reason: 'target_missing', portalMessage: null };
 
-  const wrapper = parseWrapper(match.option);
-  const button = listOptionButtons(wrapper).find(isRegisterButton);
+  const { page, option } = match;
+  const button = listOptionButtons(option.html).find(isRegisterButton);
   if (!button) {
-    const portalMessage = parseStatus(wrapper).text || null;
-    return { reason: classifyMissingButton(wrapper, context), portalMessage };
+    const portalMessage = parseStatus(parseWrapper(option)).text || null;
+    return { reason: classifyMissingButton(option, context), portalMessage };
   }
 
-  const html = readBody(
-    await submitForm(context, match.page.form, { [button.name]: button.value }),
-  );
+  const html = readBody(await submitForm(context, page.form, { [button.name]: button.value }));
   const formHtml = sliceForm(html, CONFIRMATION_FORM_ID);
   if (formHtml !== '') return fillConfirmation(formHtml, options, context.timeZone);
 
   const portalMessage = parseMessage(html);
   const message = portalMessage ?? '';
-  const reason = classifyMessage(message) ?? classifyByOption(message, wrapper, context.timeZone);
+  const reason = classifyMessage(message) ?? classifyByOption(message, option, context.timeZone);
   return { reason, portalMessage };
 }
 
@@ -45,7 +43,7 @@ async function verifyUnknownMessage(
 ): Promise<AttemptOutcome['reason']> {
   const result = await toPortalResult(fetchOption(context, targetExternalId));
   if (!result.ok || !result.value) return 'ambiguous';
-  return classifyByOption(message, parseWrapper(result.value.option), context.timeZone);
+  return classifyByOption(message, result.value.option, context.timeZone);
 }
 
 async function submitConfirmation(

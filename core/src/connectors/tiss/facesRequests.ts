@@ -1,9 +1,8 @@
 /** The request conventions of Jakarta Faces and DeltaSpike, on which TISS is built. */
-import { parse } from 'node-html-parser';
-
 import type { PortalResponse } from '../../portal/PortalClient';
 import { PortalError } from '../../portal/PortalError';
 import type { PortalContext } from '../portalContext';
+import { readAttribute } from './markup';
 
 // The client chooses both values, and can reuse them.
 const REQUEST_TOKEN = '417';
@@ -83,7 +82,7 @@ export function parseViewState(formHtml: string): string {
     formHtml.lastIndexOf('<', nameIndex),
     formHtml.indexOf('>', nameIndex) + 1,
   );
-  const viewState = nameIndex !== -1 && parse(inputHtml).firstElementChild?.getAttribute('value');
+  const viewState = nameIndex !== -1 && readAttribute(inputHtml, 'value');
   if (!viewState) throw new PortalError('unrecognized', `formHtml has no ${VIEW_STATE_FIELD}`);
   return viewState;
 }

@@ -9,7 +9,7 @@ import {
   submitPartialForm,
   type FacesForm,
 } from './facesRequests';
-import { sliceForm } from './html';
+import { sliceForm } from './markup';
 import { parsePageHeader } from './parsePageHeader';
 import { isNotFound, readBody, readSignedInPage } from './responses';
 import { splitOptions, type PageOption } from './splitOptions';

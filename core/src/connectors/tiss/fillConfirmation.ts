@@ -21,8 +21,9 @@ export interface Confirmation {
 }
 
 /** Undefined when the form has no such `select`. */
-function listChoices(form: HTMLElement, fieldName: string): HTMLElement[] | undefined {
-  return form
+function listChoices(formHtml: string, fieldName: string): HTMLElement[] | undefined {
+  if (!formHtml.includes(fieldName)) return undefined;
+  return parse(formHtml)
     .querySelector(`select[name="${fieldName}"]`)
     ?.querySelectorAll('option')
     .filter((choice) => choice.getAttribute('value') && !choice.hasAttribute('disabled'));
@@ -62,21 +63,20 @@ export function fillConfirmation(
   options: JobOptions,
   timeZone: string,
 ): Confirmation | AttemptOutcome {
-  const form = parse(formHtml);
-  const [button] = listOptionButtons(form);
+  const [button] = listOptionButtons(formHtml);
   if (!button || isDeregisterButton(button)) {
     throw new PortalError('unrecognized', `First button must register, got ${button?.value}`);
   }
   const fields = { [button.name]: button.value };
 
-  const studyCodes = listChoices(form, STUDY_CODE_FIELD);
+  const studyCodes = listChoices(formHtml, STUDY_CODE_FIELD);
   if (studyCodes) {
     const studyCode = chooseStudyCode(studyCodes, options.studyCode);
     if (!studyCode) return requireInput(studyCodes);
     fields[STUDY_CODE_FIELD] = studyCode;
   }
 
-  const slots = listChoices(form, SLOT_FIELD);
+  const slots = listChoices(formHtml, SLOT_FIELD);
   if (slots) {
     const slot = chooseSlot(slots, options.slotStartsAt, timeZone);
     if (!slot && options.slotStartsAt === null && slots.length > 0) return requireInput(slots);

@@ -1,4 +1,3 @@
-import { parse } from 'node-html-parser';
 import { expect, it } from 'vitest';
 
 import { systemClock } from '../../time/clock';
@@ -30,10 +29,10 @@ it('reads a recorded request as a pre-registration, whatever follows it', () => 
 });
 
 it('reports an option without a registration period as not open', () => {
-  const wrapper = parse(`<div class="groupHeaderWrapper"><div class="header_element"></div>
-    <div class="header_element"><span class="bold">Anmeldung nicht möglich</span></div></div>`);
+  const html = `<div class="groupHeaderWrapper"><div class="header_element"></div>
+    <div class="header_element"><span class="bold">Anmeldung nicht möglich</span></div></div>`;
 
-  expect(classifyMissingButton(wrapper, { timeZone: 'Europe/Vienna', clock: systemClock })).toBe(
+  expect(classifyMissingButton({ html }, { timeZone: 'Europe/Vienna', clock: systemClock })).toBe(
     'not_open',
   );
 });

@@ -1,15 +1,18 @@
-import { parse, type HTMLElement } from 'node-html-parser';
+import { parse } from 'node-html-parser';
 
 import type { PortalContext } from '../portalContext';
 import type { AttemptOutcome } from '../RegistrationConnector';
-import { getText, sliceForm, sliceFromElement } from './html';
+import { getText } from './html';
+import { sliceForm, sliceFromElement } from './markup';
 import {
   isDeregisterButton,
   listOptionButtons,
   parseDetails,
   parseStatus,
+  parseWrapper,
   type OptionDetails,
 } from './parseOption';
+import type { PageOption } from './splitOptions';
 
 type Reason = AttemptOutcome['reason'];
 
@@ -44,7 +47,8 @@ function isFull({ capacity, enrolledCount }: OptionDetails): boolean {
 }
 
 /** The meaning of a message that `classifyMessage` does not know, given the option's current state. */
-export function classifyByOption(message: string, wrapper: HTMLElement, timeZone: string): Reason {
+export function classifyByOption(message: string, option: PageOption, timeZone: string): Reason {
+  const wrapper = parseWrapper(option);
   const { kind } = parseStatus(wrapper);
   if (kind === 'registered' || kind === 'pre_registered' || kind === 'waiting_list') return kind;
   if (isFull(parseDetails(wrapper, timeZone))) return 'full';
@@ -56,14 +60,15 @@ export function classifyByOption(message: string, wrapper: HTMLElement, timeZone
 
 /** Why an option has no register button. */
 export function classifyMissingButton(
-  wrapper: HTMLElement,
+  option: PageOption,
   { timeZone, clock }: PortalContext,
 ): Reason {
+  const wrapper = parseWrapper(option);
   const { kind } = parseStatus(wrapper);
   if (kind === 'registered') return 'already_registered';
   if (kind !== 'not_possible' && kind !== 'other') return kind;
   // The student has an entry, but the status does not say that it is a seat.
-  if (listOptionButtons(wrapper).some(isDeregisterButton)) return 'result_unknown';
+  if (listOptionButtons(option.html).some(isDeregisterButton)) return 'result_unknown';
 
   const details = parseDetails(wrapper, timeZone);
   const nowMs = clock.getNowMs();

@@ -3,7 +3,8 @@ import { parse, type HTMLElement } from 'node-html-parser';
 import type { RegistrationTarget } from '../../model/catalogue';
 import type { TimeRange } from '../../model/primitives';
 import { parseDateTime } from './dates';
-import { getText, listSubmitButtons, type SubmitButton } from './html';
+import { getText } from './html';
+import { listSubmitButtons, type SubmitButton } from './markup';
 import type { PageOption } from './splitOptions';
 
 const REGISTER_LABEL_PATTERN = /^(?:anmelden|register|voranmeld(?:ung|en)|preregistration)$/i;
@@ -41,8 +42,8 @@ export function parseStatus(wrapper: HTMLElement): OptionStatus {
 }
 
 /** The hidden dialog's button deregisters, and is present whether or not the student is registered. */
-export function listOptionButtons(wrapper: HTMLElement): SubmitButton[] {
-  return listSubmitButtons(wrapper).filter(({ name }) => !name.endsWith(DIALOG_BUTTON_SUFFIX));
+export function listOptionButtons(html: string): SubmitButton[] {
+  return listSubmitButtons(html).filter(({ name }) => !name.endsWith(DIALOG_BUTTON_SUFFIX));
 }
 
 export function isRegisterButton(button: SubmitButton): boolean {

@@ -3,7 +3,8 @@ import { parse } from 'node-html-parser';
 import type { CatalogueCourse } from '../../model/catalogue';
 import { PortalError } from '../../portal/PortalError';
 import { toCourseExternalId } from './externalIds';
-import { getOwnText, getText, sliceBefore, sliceFromElement } from './html';
+import { getOwnText, getText } from './html';
+import { sliceBefore, sliceForm, sliceFromElement } from './markup';
 
 const CANCELLED_PATTERN = /^(?:abgesagt|cancell?ed)$/i;
 
@@ -14,12 +15,16 @@ interface PageHeader {
 
 export function parsePageHeader(html: string): PageHeader {
   const contentHtml = sliceFromElement(html, 'contentInner');
-  const heading = parse(`${sliceBefore(contentHtml, '</h1>')}</h1>`).querySelector('h1');
-  const code = getText(heading?.querySelector('span.light'));
+  const headingHtml = `${sliceBefore(contentHtml, '</h1>')}</h1>`;
+  // The semester menu is most of the heading's markup, and this runs during an attempt.
+  const menuHtml = sliceForm(headingHtml, 'semesterForm');
+  const [heading] = parse(headingHtml.replace(menuHtml, '')).getElementsByTagName('h1');
+  const spans = heading?.getElementsByTagName('span') ?? [];
+  const code = getText(spans.find((span) => span.classList.contains('light')));
   const summaryHtml = sliceBefore(sliceFromElement(contentHtml, 'subHeader'), '</div>');
   const semester =
     /\b\d{4}[WS]\b/.exec(summaryHtml)?.[0] ??
-    getText(heading?.querySelector('#semesterForm option[selected]'));
+    getText(parse(menuHtml).querySelector('option[selected]'));
   if (!heading || !code || !semester) {
     throw new PortalError('unrecognized', 'html has no course number or semester');
   }
@@ -30,8 +35,6 @@ export function parsePageHeader(html: string): PageHeader {
       title: getOwnText(heading),
       termName: semester,
     },
-    isCancelled: heading
-      .querySelectorAll('span')
-      .some((span) => CANCELLED_PATTERN.test(getText(span))),
+    isCancelled: spans.some((span) => CANCELLED_PATTERN.test(getText(span))),
   };
 }

@@ -1,5 +1,5 @@
 import type { PortalResponse } from '../../portal/PortalClient';
-import { PortalError } from '../../portal/PortalError';
+import { PortalError, type PortalFailure } from '../../portal/PortalError';
 import { CaptchaError } from '../attemptErrors';
 import { assertPortalAvailable } from '../parsePortalData';
 
@@ -36,17 +36,17 @@ export function isNotFound(response: PortalResponse): boolean {
 /** Throws a `PortalError` for any response but a successful one. */
 export function readBody(response: PortalResponse): string {
   const { status, body } = response;
-  const path = new URL(response.url).pathname;
-  const description = `${path} returned status ${status}`;
+  const createError = (failure: PortalFailure): PortalError =>
+    new PortalError(failure, `${new URL(response.url).pathname} returned status ${status}`);
   if (hasCaptcha(body)) throw new CaptchaError(response.url);
   if (status === 401 || isSignInRedirect(response)) {
-    throw new PortalError('session_expired', description);
+    throw createError('session_expired');
   }
   assertPortalAvailable(response);
   if (response.redirectUrl !== null || getErrorCode(response) !== null) {
-    throw new PortalError('unreachable', `${path} rejected the request`);
+    throw createError('unreachable');
   }
-  if (status !== 200) throw new PortalError('unrecognized', description);
+  if (status !== 200) throw createError('unrecognized');
   return body;
 }
 
