@@ -88,7 +88,9 @@ export async function runLocalJobs(options: LocalRunOptions): Promise<PortalSess
     runWithDeadline,
     isAborted,
     timerResolutionMs: FRAME_TIMER_RESOLUTION_MS,
-    holdRequests: (signal) => (sendSignal = signal),
+    holdRequests: (signal) => {
+      sendSignal = signal;
+    },
     onEvent: (jobId, event) => {
       if (event.step === 'started') startedJobIds.add(jobId);
       // A request that was refused here says nothing about the portal.
