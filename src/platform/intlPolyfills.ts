@@ -1,6 +1,5 @@
 // @date-fns/tz and i18next need these on Hermes. They are forced, so that iOS and Android use the
-// same time zone data, and they load in dependency order.
-import '@formatjs/intl-getcanonicallocales/polyfill-force.js';
+// same time zone data, and they load in dependency order. Hermes has `Intl.getCanonicalLocales`.
 import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
