@@ -4,6 +4,7 @@ import { buildExtension, buildFunctions } from './release/esbuildBundles';
 import { exportApp, introspectConfig, listExportedFonts } from './release/expoCommands';
 import { findBundleProblems } from './release/findBundleProblems';
 import { findConfigProblems } from './release/findConfigProblems';
+import { findFontProblems } from './release/findFontProblems';
 
 const OUTPUT_DIRECTORY = 'dist/release';
 const APP_DIRECTORY = `${OUTPUT_DIRECTORY}/app`;
@@ -15,12 +16,17 @@ const bundles = [
   ...buildExtension(`${OUTPUT_DIRECTORY}/extension`),
   ...exportApp(APP_DIRECTORY),
 ];
+const fontNames = listExportedFonts(APP_DIRECTORY);
 
 for (const { file, content, modulePaths } of bundles) {
   console.log(`${(content.length / 1e6).toFixed(2)} MB  ${file} (${modulePaths.length} modules)`);
 }
-console.log(`Fonts: ${listExportedFonts(APP_DIRECTORY).join(', ')}`);
+console.log(`Fonts: ${fontNames.join(', ')}`);
 
-const problems = [...configProblems, ...bundles.flatMap(findBundleProblems)];
+const problems = [
+  ...configProblems,
+  ...bundles.flatMap(findBundleProblems),
+  ...findFontProblems(fontNames),
+];
 for (const problem of problems) console.error(`Error: ${problem}`);
 process.exitCode = problems.length === 0 ? 0 : 1;
