@@ -1,3 +1,4 @@
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
@@ -15,29 +16,30 @@ function takeNotificationLink(response: NotificationResponse | null): string | n
   return typeof link === 'string' ? link : null;
 }
 
-export function createLinks(): Links {
-  let takenInitialUrl: string | null = null;
-  return {
-    takeInitialLink: async () => {
-      const initialUrl = (await Linking.getInitialURL()) ?? null;
-      const isNew = initialUrl !== null && initialUrl !== takenInitialUrl;
-      takenInitialUrl = initialUrl;
-      return isNew ? initialUrl : takeNotificationLink(getLastNotificationResponse());
-    },
-    onLink: (listener) => {
-      const urlSubscription = Linking.addEventListener('url', ({ url }) => listener(url));
-      const tapSubscription = addNotificationResponseReceivedListener((response) => {
-        const link = takeNotificationLink(response);
-        if (link !== null) listener(link);
-      });
-      return () => {
-        urlSubscription.remove();
-        tapSubscription.remove();
-      };
-    },
-    openExternalUrl: async (url) => {
-      await Linking.openURL(url);
-    },
-    openSystemSettings: () => Linking.openSettings(),
-  };
-}
+export const links: Links = {
+  // `Linking.getInitialURL` misses a link that restores an Android task whose process has ended.
+  takeInitialLink: async () => {
+    const url = getLinkingURL();
+    clearInitialURL();
+    // A restored task repeats the URL that created it, so a tapped notification takes precedence.
+    return takeNotificationLink(getLastNotificationResponse()) ?? url;
+  },
+  onLink: (listener) => {
+    const urlSubscription = Linking.addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      listener(url);
+    });
+    const tapSubscription = addNotificationResponseReceivedListener((response) => {
+      const link = takeNotificationLink(response);
+      if (link !== null) listener(link);
+    });
+    return () => {
+      urlSubscription.remove();
+      tapSubscription.remove();
+    };
+  },
+  openExternalUrl: async (url) => {
+    await Linking.openURL(url);
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};

@@ -16,7 +16,7 @@ import { createAuthenticatorServices } from './authenticator/authenticatorServic
 import { createAppStateStore, createLocaleStore, createNetworkStore } from './deviceState';
 import { createDiscussionServices } from './discussions/discussionServices';
 import { files } from './files';
-import { createLinks } from './links';
+import { links } from './links';
 import { createLocalNotifications } from './localNotifications';
 import { createRegistrationServices } from './registrationServices';
 import { secureStore } from './secureStore';
@@ -41,7 +41,7 @@ export function createPhoneServices(): PhoneServices {
     keyValueStore: AsyncStorage,
     secureStore,
     files,
-    links: createLinks(),
+    links,
     localNotifications: createLocalNotifications(),
     transport: createFetchTransport(fetch),
     DateTimePicker: SystemDateTimePicker,

@@ -52,7 +52,7 @@ export interface Files {
 }
 
 export interface Links {
-  /** The deep link or the tapped notification's link that launched the app; null after the first call. */
+  /** The deep link or tapped notification's link that arrived without a listener. It is returned once. */
   takeInitialLink: () => Promise<string | null>;
   onLink: (listener: (url: string) => void) => Unsubscribe;
   openExternalUrl: (url: string) => Promise<void>;
