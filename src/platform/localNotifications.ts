@@ -42,10 +42,15 @@ async function listScheduled(): Promise<ScheduledNotification[]> {
   return requests.map(({ content }) => content.data as unknown as ScheduledNotification);
 }
 
+async function renewAlarms(): Promise<void> {
+  const upcoming = (await listScheduled()).filter(({ firesAt }) => firesAt > Date.now());
+  await Promise.all(upcoming.map(scheduleNotification));
+}
+
 /** An alarm that was set without the permission stays inexact, so each is set again. */
 async function requestExactAlarmPermission(): Promise<void> {
   const { granted } = await Notifications.requestExactAlarmPermissionsAsync();
-  if (granted) await Promise.all((await listScheduled()).map(scheduleNotification));
+  if (granted) await renewAlarms();
 }
 
 export function createLocalNotifications(): LocalNotifications {
@@ -59,6 +64,8 @@ export function createLocalNotifications(): LocalNotifications {
     }),
   });
 
+  // A force stop cancels Android's alarms, but the library still lists their notifications.
+  let needsAlarmRenewal = Platform.OS === 'android';
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
@@ -79,7 +86,13 @@ export function createLocalNotifications(): LocalNotifications {
     present: (notification) =>
       submitNotification(notification, { channelId: notification.channel }),
     schedule: scheduleNotification,
-    listScheduled,
+    listScheduled: async () => {
+      if (needsAlarmRenewal) {
+        needsAlarmRenewal = false;
+        await renewAlarms();
+      }
+      return listScheduled();
+    },
     listDeliveredIds: async () => {
       const notifications = await Notifications.getPresentedNotificationsAsync();
       return notifications.map(({ request }) => request.identifier);
