@@ -21,8 +21,10 @@ async function pickPhoto(): Promise<PickedFile | null> {
   });
   const asset = assets?.[0];
   if (asset === undefined) return null;
-  const { uri, name, size } = new File(asset.uri);
-  return { uri, name: asset.fileName ?? name, mime: asset.mimeType ?? 'image/jpeg', bytes: size };
+  // On Android `asset.mimeType` and `asset.fileName` describe the original, not the converted copy.
+  const { uri, name, extension, type, size } = new File(asset.uri);
+  const baseName = Paths.parse(asset.fileName ?? name).name;
+  return { uri, name: baseName + extension, mime: type, bytes: size };
 }
 
 /** Another student chose `name`, so it is reduced to one path segment. The extension is kept. */

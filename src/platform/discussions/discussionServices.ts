@@ -1,7 +1,7 @@
 import type { DiscussionServices } from '../../services/discussions';
 import { attachmentFiles } from './attachmentFiles';
-import { createVoiceAudio } from './voiceAudio';
+import { voiceAudio } from './voiceAudio';
 
 export function createDiscussionServices(): DiscussionServices {
-  return { attachmentFiles, voiceAudio: createVoiceAudio() };
+  return { attachmentFiles, voiceAudio };
 }

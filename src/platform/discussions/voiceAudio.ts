@@ -10,12 +10,12 @@ import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { consoleLogger } from '../../services/consoleLogger';
 import type { Playback, PlaybackStatus, Recording, VoiceAudio } from '../../services/discussions';
-import { runInBackground } from '../../services/runInBackground';
 
 const KEEP_AWAKE_TAG = 'voiceRecording';
 const STATUS_INTERVAL_MS = 250;
+
+let hasAudioMode = false;
 
 /** Mono AAC at 64 kbit/s, so five minutes take 2.4 MB. The constructor takes flattened options. */
 function createRecorder(): InstanceType<typeof AudioModule.AudioRecorder> {
@@ -24,9 +24,18 @@ function createRecorder(): InstanceType<typeof AudioModule.AudioRecorder> {
   return new AudioModule.AudioRecorder({ ...options, ...(Platform.OS === 'ios' ? ios : android) });
 }
 
-/** While `allowsRecording` is set, iOS can route playback to the earpiece. */
-function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+/**
+ * While `allowsRecording` is set, iOS plays to Bluetooth headphones at call quality. Call it only for
+ * a recording or playback: on Android it can switch a running phone call to the loudspeaker.
+ */
+async function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
+  // By default another app's music keeps playing over a voice message, and into a recording.
+  await setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+  hasAudioMode = true;
 }
 
 async function startRecording(): Promise<Recording> {
@@ -72,12 +81,19 @@ function startPlayback(uri: string, onStatus: (status: PlaybackStatus) => void):
   const subscription = player.addListener('playbackStatusUpdate', (status) =>
     onStatus(toPlaybackStatus(status)),
   );
-  player.play();
+  let isReleased = false;
+  async function playAfterSetup(): Promise<void> {
+    if (!hasAudioMode) await setRecordingAllowed(false);
+    if (!isReleased) player.play();
+  }
+
+  playAfterSetup().catch((error: Error) => onStatus({ state: 'failed', error }));
   return {
     play: () => player.play(),
     pause: () => player.pause(),
     seekTo: (positionSec) => player.seekTo(positionSec),
     release: () => {
+      isReleased = true;
       subscription.remove();
       player.pause();
       player.remove();
@@ -86,11 +102,8 @@ function startPlayback(uri: string, onStatus: (status: PlaybackStatus) => void):
   };
 }
 
-export function createVoiceAudio(): VoiceAudio {
-  runInBackground(consoleLogger, 'Setting the audio mode', setRecordingAllowed(false));
-  return {
-    requestMicrophone: async () => (await requestRecordingPermissionsAsync()).granted,
-    startRecording,
-    startPlayback,
-  };
-}
+export const voiceAudio: VoiceAudio = {
+  requestMicrophone: async () => (await requestRecordingPermissionsAsync()).granted,
+  startRecording,
+  startPlayback,
+};
