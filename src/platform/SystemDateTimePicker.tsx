@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { consoleLogger } from '../services/consoleLogger';
 import type { DateTimePickerProps } from '../services/device';
 import { useTheme } from '../theme/theme';
 import { Button } from '../ui/Button';
@@ -21,6 +22,10 @@ function AndroidPicker(props: DateTimePickerProps): ReactNode {
       is24Hour: props.uses24HourClock,
       onValueChange: (_event, date) => props.onConfirm(date.getTime()),
       onDismiss: props.onDismiss,
+      onError: (error) => {
+        consoleLogger.logError(`Opening the ${props.mode} picker failed`, error);
+        props.onDismiss();
+      },
     }),
   );
   useEffect(() => openDialog(), []);
