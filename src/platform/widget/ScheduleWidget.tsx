@@ -4,21 +4,18 @@ import { FlexWidget } from 'react-native-android-widget';
 import { joinDetails } from '../../calendar/eventText';
 import type { WidgetEntry, WidgetTimeline } from '../../services/widget';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import type { WidgetLayout } from './getWidgetLayout';
 import { WidgetEventRow } from './WidgetEventRow';
 import { selectColor, WidgetText, type Appearance } from './widgetParts';
-
-const MIN_REGULAR_WIDTH_DP = 300;
-const MIN_REGULAR_HEIGHT_DP = 160;
 
 interface ScheduleWidgetProps {
   timeline: WidgetTimeline;
   entry: WidgetEntry;
   appearance: Appearance;
-  width: number;
-  height: number;
+  layout: WidgetLayout;
 }
 
-function WidgetHeader({ timeline, entry, appearance }: ScheduleWidgetProps): ReactElement {
+function WidgetHeader({ timeline, entry, appearance, layout }: ScheduleWidgetProps): ReactElement {
   return (
     <FlexWidget
       style={{
@@ -31,12 +28,14 @@ function WidgetHeader({ timeline, entry, appearance }: ScheduleWidgetProps): Rea
       <WidgetText
         text={entry.heading}
         variant="label"
+        fontScale={layout.fontScale}
         color={selectColor(timeline.headingColor, appearance)}
       />
       <FlexWidget style={{ width: 0, flex: 1 }}>
         <WidgetText
           text={entry.headingDetail}
           variant="caption"
+          fontScale={layout.fontScale}
           color={selectColor(timeline.secondaryTextColor, appearance)}
           style={{ width: 'match_parent', textAlign: 'right' }}
         />
@@ -45,12 +44,15 @@ function WidgetHeader({ timeline, entry, appearance }: ScheduleWidgetProps): Rea
   );
 }
 
-function WidgetMessage({ timeline, entry, appearance }: ScheduleWidgetProps): ReactElement {
+function WidgetMessage({ timeline, entry, appearance, layout }: ScheduleWidgetProps): ReactElement {
   return (
     <FlexWidget style={{ width: 'match_parent', height: 0, flex: 1, justifyContent: 'center' }}>
       <WidgetText
         text={entry.message}
-        variant={entry.events.length === 0 ? 'rowRegular' : 'secondary'}
+        variant={
+          entry.events.length === 0 && !layout.isCompact ? 'rowRegular' : layout.detailsVariant
+        }
+        fontScale={layout.fontScale}
         color={selectColor(timeline.secondaryTextColor, appearance)}
         maxLines={4}
         style={{ width: 'match_parent', textAlign: 'center' }}
@@ -64,9 +66,7 @@ function WidgetMessage({ timeline, entry, appearance }: ScheduleWidgetProps): Re
  * a fragment. `flex` is a LinearLayout weight, which shares the space evenly only from a size of 0.
  */
 export function ScheduleWidget(props: ScheduleWidgetProps): ReactElement {
-  const { timeline, entry, appearance, width, height } = props;
-  const isShort = height < MIN_REGULAR_HEIGHT_DP;
-  const isCompact = isShort || width < MIN_REGULAR_WIDTH_DP;
+  const { timeline, entry, appearance, layout } = props;
   const times = entry.events.flatMap(({ startTime, endTime }) => [startTime, endTime]);
   return (
     <FlexWidget
@@ -76,9 +76,9 @@ export function ScheduleWidget(props: ScheduleWidgetProps): ReactElement {
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        flexGap: isShort ? SPACING.tiny : SPACING.small,
-        paddingHorizontal: isCompact ? 10 : SPACING.card,
-        paddingVertical: isShort ? SPACING.small : SPACING.card,
+        flexGap: layout.gap,
+        paddingHorizontal: layout.paddingHorizontal,
+        paddingVertical: layout.paddingVertical,
         borderRadius: RADIUS.card,
         backgroundColor: selectColor(timeline.backgroundColor, appearance),
       }}
@@ -90,7 +90,7 @@ export function ScheduleWidget(props: ScheduleWidgetProps): ReactElement {
           event={event}
           timeline={timeline}
           appearance={appearance}
-          isCompact={isCompact}
+          layout={layout}
           timeLength={Math.max(...times.map((time) => time.length))}
         />
       ))}

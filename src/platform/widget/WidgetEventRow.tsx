@@ -4,6 +4,7 @@ import { FlexWidget } from 'react-native-android-widget';
 import { joinDetails } from '../../calendar/eventText';
 import type { WidgetEvent, WidgetTimeline } from '../../services/widget';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import type { WidgetLayout } from './getWidgetLayout';
 import { selectColor, WidgetText, type Appearance } from './widgetParts';
 
 /** As wide as a digit. */
@@ -13,26 +14,31 @@ interface WidgetEventRowProps {
   event: WidgetEvent;
   timeline: WidgetTimeline;
   appearance: Appearance;
-  /** Uses smaller text, and shows the start time inside the card. */
-  isCompact: boolean;
+  layout: WidgetLayout;
   /** The length of the longest time in the widget. Padding to it aligns the cards at any text size. */
   timeLength: number;
 }
 
 function TimeColumn(props: WidgetEventRowProps): ReactElement {
-  const { event, timeline, appearance, timeLength } = props;
+  const { event, timeline, appearance, layout, timeLength } = props;
   const startTime = event.startTime.padEnd(timeLength, FIGURE_SPACE);
   const startColor = selectColor(timeline.textColor, appearance);
   const endColor = selectColor(timeline.secondaryTextColor, appearance);
   return (
     <FlexWidget>
-      <WidgetText text={startTime} variant="row" color={startColor} />
-      <WidgetText text={event.endTime} variant="secondary" color={endColor} />
+      <WidgetText text={startTime} variant="row" fontScale={layout.fontScale} color={startColor} />
+      <WidgetText
+        text={event.endTime}
+        variant="secondary"
+        fontScale={layout.fontScale}
+        color={endColor}
+      />
     </FlexWidget>
   );
 }
 
-function EventCard({ event, appearance, isCompact }: WidgetEventRowProps): ReactElement {
+function EventCard({ event, appearance, layout }: WidgetEventRowProps): ReactElement {
+  const { isCompact } = layout;
   const color = selectColor(event.textColor, appearance);
   const details = joinDetails([isCompact && event.startTime, event.details]);
   return (
@@ -58,9 +64,19 @@ function EventCard({ event, appearance, isCompact }: WidgetEventRowProps): React
         }}
       />
       <FlexWidget style={{ width: 0, flex: 1 }}>
-        <WidgetText text={event.title} variant={isCompact ? 'label' : 'row'} color={color} />
+        <WidgetText
+          text={event.title}
+          variant={layout.titleVariant}
+          fontScale={layout.fontScale}
+          color={color}
+        />
         {details !== '' && (
-          <WidgetText text={details} variant={isCompact ? 'caption' : 'secondary'} color={color} />
+          <WidgetText
+            text={details}
+            variant={layout.detailsVariant}
+            fontScale={layout.fontScale}
+            color={color}
+          />
         )}
       </FlexWidget>
     </FlexWidget>
@@ -83,7 +99,7 @@ export function WidgetEventRow(props: WidgetEventRowProps): ReactElement {
         flexGap: SPACING.gap,
       }}
     >
-      {!props.isCompact && <TimeColumn {...props} />}
+      {!props.layout.isCompact && <TimeColumn {...props} />}
       <EventCard {...props} />
     </FlexWidget>
   );

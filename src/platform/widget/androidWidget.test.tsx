@@ -12,7 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('expo', () => ({ requireNativeModule: () => mockWidgetAlarm }));
 
+const mockWidgetAlarm = { scheduleUpdate: jest.fn() };
 const WIDGET_INFO = { widgetName: 'ScheduleWidget', widgetId: 1, width: 340, height: 180 };
 const drawWidgetById = jest.fn();
 const registerTaskSpy = jest.spyOn(AppRegistry, 'registerHeadlessTask');
@@ -59,6 +61,12 @@ it('links the background to Calendar and a row to its event', async () => {
     { uri: 'belfry://calendar' },
     { uri: 'belfry://events/algebra' },
   ]);
+});
+
+it('schedules the next update for the end of the first event', async () => {
+  await drawTimeline();
+
+  expect(mockWidgetAlarm.scheduleUpdate).toHaveBeenLastCalledWith(1, parseJanuaryTime('12T11:15'));
 });
 
 it('advances to the next day in the headless task', async () => {

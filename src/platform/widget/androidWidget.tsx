@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
+import { PixelRatio } from 'react-native';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -14,11 +16,18 @@ import {
   type WidgetTimeline,
 } from '../../services/widget';
 import { createSignedOutTimeline, selectCurrentEntry } from '../../widget/widgetTimeline';
+import { getWidgetLayout } from './getWidgetLayout';
 import { ScheduleWidget } from './ScheduleWidget';
 
 /** The widget's `name` in app.json. */
 const WIDGET_NAME = 'ScheduleWidget';
 const STORAGE_KEY = 'widget/timeline';
+
+/** Implemented in modules/widget-alarm. */
+interface WidgetAlarmModule {
+  /** Starts the headless task at `epochMs`, and replaces the widget's previous alarm. */
+  scheduleUpdate: (widgetId: number, epochMs: number) => void;
+}
 
 /** A timeline in the format of another app version is replaced when the app next opens. */
 async function loadTimeline(): Promise<WidgetTimeline> {
@@ -29,9 +38,22 @@ async function loadTimeline(): Promise<WidgetTimeline> {
   return createSignedOutTimeline(createI18n(language).t);
 }
 
-async function renderStoredTimeline({ width, height }: WidgetInfo): Promise<WidgetRepresentation> {
+/** Android's own periodic update runs at most every 30 minutes. */
+function scheduleNextUpdate(widgetId: number, { entries }: WidgetTimeline, nowMs: number): void {
+  const nextEntry = entries.find(({ startsAt }) => startsAt > nowMs);
+  if (nextEntry === undefined) return;
+  requireNativeModule<WidgetAlarmModule>('WidgetAlarm').scheduleUpdate(
+    widgetId,
+    nextEntry.startsAt,
+  );
+}
+
+async function renderStoredTimeline(widgetInfo: WidgetInfo): Promise<WidgetRepresentation> {
   const timeline = await loadTimeline();
-  const props = { timeline, entry: selectCurrentEntry(timeline, Date.now()), width, height };
+  const nowMs = Date.now();
+  scheduleNextUpdate(widgetInfo.widgetId, timeline, nowMs);
+  const layout = getWidgetLayout(widgetInfo, PixelRatio.getFontScale());
+  const props = { timeline, entry: selectCurrentEntry(timeline, nowMs), layout };
   return {
     light: <ScheduleWidget {...props} appearance="light" />,
     dark: <ScheduleWidget {...props} appearance="dark" />,

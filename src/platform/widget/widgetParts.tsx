@@ -14,19 +14,21 @@ interface WidgetTextProps {
   text: string;
   variant: TextVariant;
   color: HexColor;
+  fontScale: number;
   maxLines?: number;
   style?: TextWidgetStyle;
 }
 
 export function WidgetText(props: WidgetTextProps): ReactElement {
-  const { text, variant, color, maxLines = 1, style } = props;
+  const { text, variant, color, fontScale, maxLines = 1, style } = props;
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
       truncate="END"
-      style={{ fontFamily, fontSize, color, ...style }}
+      allowFontScaling={false}
+      style={{ fontFamily, fontSize: fontSize * fontScale, color, ...style }}
     />
   );
 }
