@@ -6,6 +6,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const UNUSED_MODULE_PATHS = [
   // react-native-paper's optional icon font. The app passes it Ionicons as components.
   '@expo/vector-icons/MaterialCommunityIcons.js',
+  // Firestore evaluates regular expressions only for pipeline queries.
+  're2js/build/index.js',
   // `z.locales`. Zod imports its English messages separately.
   'zod/v4/locales/index.js',
 ].map((modulePath) => path.join('node_modules', modulePath));
