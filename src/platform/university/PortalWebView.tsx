@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
 import type { PortalWebViewProps } from '../../services/university';
@@ -12,6 +13,7 @@ const ALL_ORIGINS = ['*'];
 const FIELDS_MESSAGE = /^{"hasPasswordField":(true|false),"hasCodeField":(true|false)}$/;
 
 export function PortalWebView({ ref, initialUrl, ...handlers }: PortalWebViewProps): ReactNode {
+  const { t } = useTranslation();
   const webView = useRef<WebView<object>>(null);
   useImperativeHandle(ref, () => ({
     goBack: () => webView.current?.goBack(),
@@ -46,11 +48,14 @@ export function PortalWebView({ ref, initialUrl, ...handlers }: PortalWebViewPro
     <WebView<object>
       ref={webView}
       source={{ uri: initialUrl }}
-      // On iOS, any other value of these two gives the view a temporary cookie store of its own.
+      // On iOS, these two select the persistent cookie store that `browserCookies` reads.
       cacheEnabled
       incognito={false}
       originWhitelist={ALL_ORIGINS}
       allowsInlineMediaPlayback
+      downloadingMessage={t('university.browser.downloading')}
+      // patches/ also shows it for a download from a posted form.
+      lackPermissionToDownloadMessage={t('university.browser.downloadUnavailable')}
       injectedJavaScript={WATCH_FIELDS_SCRIPT}
       onMessage={handleMessage}
       onShouldStartLoadWithRequest={shouldLoad}
