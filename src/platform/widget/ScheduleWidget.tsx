@@ -22,7 +22,7 @@ function WidgetHeader({ timeline, entry, appearance, layout }: ScheduleWidgetPro
         width: 'match_parent',
         flexDirection: 'row',
         alignItems: 'center',
-        flexGap: SPACING.small,
+        flexGap: SPACING.tiny,
       }}
     >
       <WidgetText
