@@ -12,15 +12,18 @@ import { createFakeKeyValueStore, createFakeSecureStore } from '../../dev/fakes/
 import { getSessionStore, openAccount } from '../../src/account/session';
 import { createI18n } from '../../src/i18n/createI18n';
 import { ScopedStorage } from '../../src/storage/ScopedStorage';
+import { startStreamRecovery } from './streamRecovery';
 
 /** For Vitest: the services that need no React Native, signed in as `student`. */
 export async function createHeadlessPhone({ email, password }, overrides = {}) {
   const firebase = createEmulatorClient(randomUUID());
   onTestFinished(() => deleteApp(firebase.auth.app));
+  const deviceState = createFakeDeviceState(firebase.firestore);
+  onTestFinished(startStreamRecovery(firebase.firestore, deviceState.network));
   await signInWithEmailAndPassword(firebase.auth, email, password);
   const loggedErrors = [];
   return {
-    ...createFakeDeviceState(firebase.firestore),
+    ...deviceState,
     firebase,
     clock: systemClock,
     keyValueStore: createFakeKeyValueStore(),

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFetchTransport } from '@belfry/core/portal/createFetchTransport';
 import { cleanup, render, screen } from '@testing-library/react-native';
-import { deleteApp, onLog } from 'firebase/app';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { deleteApp } from 'firebase/app';
 
 import { createDevServices } from '../../dev/createDevServices';
 import { createEmulatorClient } from '../../dev/emulatorClient';
@@ -13,20 +12,13 @@ import { restrictToHost } from '../../dev/restrictToHost';
 import { App } from '../../src/app/App';
 import { createStudent } from './backend';
 import { enterText, pressButton } from './interactions';
+import { startStreamRecovery } from './streamRecovery';
 
-const clients = [];
+const cleanups = [];
 
 afterEach(async () => {
   await cleanup();
-  await Promise.all(clients.splice(0).map(({ firestore }) => deleteApp(firestore.app)));
-});
-
-// After the emulator corrupts a listen stream, the SDK waits a minute. A reconnection ends that wait.
-onLog(({ message }) => {
-  if (!message.includes('Using maximum backoff delay')) return;
-  for (const { firestore } of clients.filter(({ network }) => network.getState().isOnline)) {
-    void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
-  }
+  await Promise.all(cleanups.splice(0).map((runCleanup) => runCleanup()));
 });
 
 /** The services of a phone with a fresh install. They keep their state across `restartApp`. */
@@ -36,7 +28,8 @@ export function createPhone(overrides = {}) {
   const loggedErrors = [];
   const logger = { logError: (message, error) => loggedErrors.push({ message, error }) };
   const phoneServices = { ...createFakePhoneServices(transport, firebase.firestore), logger };
-  clients.push({ firestore: firebase.firestore, network: phoneServices.network });
+  cleanups.push(startStreamRecovery(firebase.firestore, phoneServices.network));
+  cleanups.push(() => deleteApp(firebase.auth.app));
   return { ...createDevServices(phoneServices, firebase), loggedErrors, ...overrides };
 }
 
