@@ -10,6 +10,8 @@ import { useEntries, type AuthEntry } from './vault/entries';
 import type { UnlockedVault } from './vault/Vault';
 
 const MIN_ENTRY_COUNT_FOR_SEARCH = 7;
+/** The picker is part of a scroll view, so its rows cannot be virtualized. */
+const MAX_OTHER_ENTRY_COUNT = 25;
 
 interface EntryPickerProps {
   vault: UnlockedVault;
@@ -27,6 +29,7 @@ export function EntryPicker({ vault, host, onPick }: EntryPickerProps): ReactNod
   const matches = searchEntries(entries, query);
   const linkedEntries = matches.filter((entry) => entry.linkedHosts.includes(host));
   const otherEntries = matches.filter((entry) => !entry.linkedHosts.includes(host));
+  const omittedCount = otherEntries.length - MAX_OTHER_ENTRY_COUNT;
 
   function pickEntry(entry: AuthEntry): void {
     const code = vault.getCode(entry, clock.getNowMs());
@@ -53,9 +56,16 @@ export function EntryPicker({ vault, host, onPick }: EntryPickerProps): ReactNod
       />
       <EntrySection
         title={t(`authenticator.picker.${linkedEntries.length > 0 ? 'others' : 'all'}`)}
-        entries={otherEntries}
+        entries={otherEntries.slice(0, MAX_OTHER_ENTRY_COUNT)}
         onPress={pickEntry}
       />
+      {omittedCount > 0 && (
+        <Banner
+          tone="neutral"
+          icon="search"
+          message={t('authenticator.picker.omitted', { count: omittedCount })}
+        />
+      )}
     </>
   );
 }

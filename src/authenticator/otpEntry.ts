@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const MAX_PERIOD_SEC = 3600;
+/** Spaces and dashes between groups, and the invisible characters that copying can add. */
+const SECRET_SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
 
 export const otpEntryInputSchema = z.object({
   issuer: z.string(),
@@ -52,7 +54,7 @@ const ERROR_BY_FIELD: Record<string, OtpInputError> = {
 /** Only ASCII letters change case: `toUpperCase` would turn an invalid `ß` into a valid `SS`. */
 function normalizeSecret(secret: string): string {
   return secret
-    .replace(/[\s\u200b]/g, '')
+    .replace(SECRET_SEPARATOR_PATTERN, '')
     .replace(/=+$/, '')
     .replace(/[a-z]/g, (letter) => letter.toUpperCase());
 }

@@ -56,6 +56,14 @@ it.each([
   expect(parseOtpInput(input)).toEqual(parseOtpInput(URI));
 });
 
+it.each([
+  ['hyphens', 'JBSW-Y3DP-EHPK-3PXP'],
+  ['en dashes', 'JBSW – Y3DP – EHPK – 3PXP'],
+  ['direction marks', '\u202aJBSWY3DPEHPK3PXP\u202c'],
+])('ignores %s in a secret', (_name, input) => {
+  expect(parseOtpInput(input)).toMatchObject({ entries: [{ secret: 'JBSWY3DPEHPK3PXP' }] });
+});
+
 it.each(['mira+uni@lindau.example', 'room #4', '100%ab'])('keeps the label %s', (label) => {
   const { entries } = parseOtpInput(`otpauth://totp/${label}?secret=JBSWY3DPEHPK3PXP`);
 

@@ -3,6 +3,7 @@ import {
   REQUEST_LIFETIME_MS,
   type CodeRequest,
 } from '@belfry/core/model/relayMessage';
+import { SECOND_MS } from '@belfry/core/time/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,17 +16,13 @@ import { Card } from '../ui/Card';
 import { CircularTimer } from '../ui/CircularTimer';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useNowMs } from '../ui/useNowMs';
 
 /** The host is never truncated: its end is what distinguishes a look-alike site. */
-export function RequestSummary({
-  request,
-  nowMs,
-}: {
-  request: CodeRequest;
-  nowMs: number;
-}): ReactNode {
+export function RequestSummary({ request }: { request: CodeRequest }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const nowMs = useNowMs(SECOND_MS);
   const host = getOriginHost(request.origin);
   const isKnownHost = useEntries().some((entry) => entry.linkedHosts.includes(host));
   return (

@@ -1,7 +1,7 @@
 import { formatCode } from '@belfry/core/relay/formatCode';
 import { SECOND_MS } from '@belfry/core/time/durations';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,13 +18,15 @@ import { getRemainingSec } from '../totp';
 import type { CodeReader } from '../vault/createCodeReader';
 import type { AuthEntry } from '../vault/entries';
 import { CodeLine } from './CodeLine';
+import { TickContext } from './TickProvider';
 
 const EXPIRY_WARNING_SEC = 5;
 
-interface CodeCardProps {
+interface CardContentProps {
   entry: AuthEntry;
-  getCode: CodeReader;
-  nowMs: number;
+  code: string | null;
+  /** Null until `code` is about to expire. */
+  nextCode: string | null;
   isCopied: boolean;
   actions: MenuAction[];
   onCopy: () => void;
@@ -47,17 +49,13 @@ function renderNote(t: TFunction, isCopied: boolean, nextCode: string | null): R
   return <DetailText text={t('authenticator.list.next', { code: formatCode(nextCode) })} />;
 }
 
-export function CodeCard(props: CodeCardProps): ReactNode {
-  const { entry, getCode, nowMs, isCopied, actions, onCopy } = props;
+const CardContent = memo(function CardContent(props: CardContentProps): ReactNode {
+  const { entry, code, nextCode, isCopied, actions, onCopy } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const code = getCode(entry, nowMs);
   const name = getEntryFullName(t, entry);
   const title = getEntryTitle(t, entry);
-  const remainingSec = getRemainingSec(entry.periodSec, nowMs);
-  const isExpiring = remainingSec <= EXPIRY_WARNING_SEC;
-  const nextCode = isExpiring ? getCode(entry, nowMs + entry.periodSec * SECOND_MS) : null;
   const note = renderNote(t, isCopied, nextCode);
   // Beside eight digits the note would wrap, which would change the card's height every period.
   const isNoteInline = entry.digits === 6;
@@ -86,9 +84,8 @@ export function CodeCard(props: CodeCardProps): ReactNode {
           ) : (
             <CodeLine
               code={code}
-              remainingSec={remainingSec}
               periodSec={entry.periodSec}
-              isExpiring={isExpiring}
+              isExpiring={nextCode !== null}
               note={isNoteInline && note}
             />
           )}
@@ -102,6 +99,30 @@ export function CodeCard(props: CodeCardProps): ReactNode {
         />
       </View>
     </View>
+  );
+});
+
+interface CodeCardProps extends Pick<CardContentProps, 'entry' | 'actions' | 'onCopy'> {
+  getCode: CodeReader;
+  copiedMarkEndsAt: number | null;
+}
+
+export function CodeCard({
+  entry,
+  getCode,
+  copiedMarkEndsAt,
+  ...handlers
+}: CodeCardProps): ReactNode {
+  const nowMs = useContext(TickContext);
+  const isExpiring = getRemainingSec(entry.periodSec, nowMs) <= EXPIRY_WARNING_SEC;
+  return (
+    <CardContent
+      {...handlers}
+      entry={entry}
+      code={getCode(entry, nowMs)}
+      nextCode={isExpiring ? getCode(entry, nowMs + entry.periodSec * SECOND_MS) : null}
+      isCopied={copiedMarkEndsAt !== null && nowMs < copiedMarkEndsAt}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatCode } from '@belfry/core/relay/formatCode';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
@@ -7,23 +7,35 @@ import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { CircularTimer } from '../../ui/CircularTimer';
 import { Text } from '../../ui/Text';
+import { getRemainingSec } from '../totp';
+import { TickContext } from './TickProvider';
 
 interface CodeLineProps {
   code: string;
-  remainingSec: number;
   periodSec: number;
   isExpiring: boolean;
   note: ReactNode;
 }
 
-export function CodeLine({
-  code,
-  remainingSec,
-  periodSec,
-  isExpiring,
-  note,
-}: CodeLineProps): ReactNode {
+function CodeTimer({ periodSec, isExpiring }: Omit<CodeLineProps, 'code' | 'note'>): ReactNode {
   const { colors } = useTheme();
+  const remainingSec = getRemainingSec(periodSec, useContext(TickContext));
+  return (
+    <CircularTimer
+      size={36}
+      strokeWidth={3.5}
+      fraction={remainingSec / periodSec}
+      color={isExpiring ? colors.danger : colors.primary}
+      trackColor={colors.surfaceInset}
+    >
+      <Text variant="pill" allowFontScaling={false}>
+        {remainingSec}
+      </Text>
+    </CircularTimer>
+  );
+}
+
+export function CodeLine({ code, periodSec, isExpiring, note }: CodeLineProps): ReactNode {
   const [firstHalf, secondHalf] = formatCode(code).split(' ');
   return (
     <View style={styles.line}>
@@ -37,17 +49,7 @@ export function CodeLine({
         </Text>
         {note}
       </View>
-      <CircularTimer
-        size={36}
-        strokeWidth={3.5}
-        fraction={remainingSec / periodSec}
-        color={isExpiring ? colors.danger : colors.primary}
-        trackColor={colors.surfaceInset}
-      >
-        <Text variant="pill" allowFontScaling={false}>
-          {remainingSec}
-        </Text>
-      </CircularTimer>
+      <CodeTimer periodSec={periodSec} isExpiring={isExpiring} />
     </View>
   );
 }

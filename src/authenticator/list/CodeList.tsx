@@ -8,11 +8,11 @@ import type { MenuAction } from '../../ui/ActionMenu';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScreenList } from '../../ui/ScreenList';
 import { useAsyncAction } from '../../ui/useAsyncAction';
-import { useNowMs } from '../../ui/useNowMs';
 import { copyCode } from '../copyCode';
 import type { CodeReader } from '../vault/createCodeReader';
 import type { AuthEntry } from '../vault/entries';
 import { CodeCard } from './CodeCard';
+import { TickProvider } from './TickProvider';
 
 const COPIED_MARK_DURATION_MS = 2 * SECOND_MS;
 
@@ -24,7 +24,6 @@ interface CodeListProps {
   footer: ReactElement | null;
 }
 
-/** Owns the one timer that drives every card. */
 export function CodeList({
   entries,
   getCode,
@@ -34,7 +33,6 @@ export function CodeList({
 }: CodeListProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const nowMs = useNowMs(SECOND_MS);
   const [copiedMark, setCopiedMark] = useState<{ entryId: string; endsAt: number } | null>(null);
 
   const copy = useAsyncAction(async (entry: AuthEntry) => {
@@ -47,29 +45,30 @@ export function CodeList({
   });
 
   return (
-    <ScreenList
-      data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item: entry }) => (
-        <CodeCard
-          entry={entry}
-          getCode={getCode}
-          nowMs={nowMs}
-          isCopied={copiedMark?.entryId === entry.id && nowMs < copiedMark.endsAt}
-          actions={getActions(entry)}
-          onCopy={() => copy.run(entry)}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search-outline"
-          tone="neutral"
-          title={t('authenticator.noMatch.title')}
-          message={t('authenticator.noMatch.message')}
-        />
-      }
-    />
+    <TickProvider>
+      <ScreenList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item: entry }) => (
+          <CodeCard
+            entry={entry}
+            getCode={getCode}
+            copiedMarkEndsAt={copiedMark?.entryId === entry.id ? copiedMark.endsAt : null}
+            actions={getActions(entry)}
+            onCopy={() => copy.run(entry)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            tone="neutral"
+            title={t('authenticator.noMatch.title')}
+            message={t('authenticator.noMatch.message')}
+          />
+        }
+      />
+    </TickProvider>
   );
 }

@@ -1,6 +1,5 @@
 import { decryptText, encryptText } from '@belfry/core/crypto/secretBox';
 import { epochMsSchema } from '@belfry/core/model/primitives';
-import { useMemo } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
@@ -29,24 +28,24 @@ const getEntryStore = memoizeByScope((device: DeviceScope) =>
   }),
 );
 
-export function listEntries(device: DeviceScope): AuthEntry[] {
-  return [...getEntryStore(device).getState().records.values()];
-}
-
 function getSortKey({ issuer, label }: AuthEntry): string {
   return `${issuer} ${label}`.trim().normalize('NFKD').toLowerCase();
 }
 
+const sortEntries = memoizeByScope((records: ReadonlyMap<string, AuthEntry>) =>
+  [...records.values()]
+    .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ entry }) => entry),
+);
+
 /** Sorted by name. */
+export function listEntries(device: DeviceScope): AuthEntry[] {
+  return sortEntries(getEntryStore(device).getState().records);
+}
+
 export function useEntries(): AuthEntry[] {
-  const { records } = useStore(getEntryStore(useDevice()));
-  return useMemo(
-    () =>
-      [...records.values()].sort((first, second) =>
-        getSortKey(first) < getSortKey(second) ? -1 : 1,
-      ),
-    [records],
-  );
+  return useStore(getEntryStore(useDevice()), ({ records }) => sortEntries(records));
 }
 
 /** Null when the ciphertext is malformed or was not encrypted with `key`. */

@@ -161,6 +161,8 @@ export const authenticator: typeof english = {
     linked: 'Auf dieser Seite verwendet',
     others: 'Andere Codes',
     all: 'Wähle einen Code',
+    omitted_one: '{{count}} weiteren Code findest du über die Suche.',
+    omitted_other: '{{count}} weitere Codes findest du über die Suche.',
   },
   autofill: {
     fillEntry: 'Einfügen: {{name}}',

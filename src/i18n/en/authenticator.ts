@@ -152,6 +152,8 @@ export const authenticator = {
     linked: 'Used on this site',
     others: 'Other codes',
     all: 'Choose a code',
+    omitted_one: 'There’s {{count}} more code. Search to find it.',
+    omitted_other: 'There are {{count}} more codes. Search to find them.',
   },
   autofill: {
     fillEntry: 'Fill code: {{name}}',
