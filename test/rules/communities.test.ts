@@ -55,6 +55,10 @@ it.each([
 it('denies a block whose field differs from its id, which account deletion would miss', () =>
   assertFails(setDoc(doc(owner.firestore, BLOCK_PATH), { ...BLOCK, blockedUserId: 'other' })));
 
+it.each([{ displayName: 1 }, { unknown: 1 }])('denies a block with %j', (properties) =>
+  assertFails(setDoc(doc(owner.firestore, BLOCK_PATH), { ...BLOCK, ...properties })),
+);
+
 it('lets only the owner update a block', async () => {
   await seedDocument(BLOCK_PATH, BLOCK);
 

@@ -124,10 +124,14 @@ it.each([
   expect(allowedActors).toEqual(expectedActors);
 });
 
-it.each([{ state: 'resolved' }, { reason: 'boring' }, { communityId: 'other' }])(
-  'denies a report with %j',
-  async (properties) =>
-    assertFails(writeResponse(owner, 'reports', await seedClassmatePost(), properties)),
+it.each([
+  { state: 'resolved' },
+  { reason: 'boring' },
+  { communityId: 'other' },
+  { postId: 'other' },
+  { reporterId: 'other' },
+])('denies a report with %j', async (properties) =>
+  assertFails(writeResponse(owner, 'reports', await seedClassmatePost(), properties)),
 );
 
 it('lets only its owner write a follow again', async () => {

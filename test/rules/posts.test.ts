@@ -33,14 +33,14 @@ const DELETION = { deleted: true, body: '', attachments: [] };
 const thread = await seedPost();
 const hiddenThread = await seedPost({ hidden: true });
 
-function createPost({ userId, firestore }, properties = {}) {
+function createPost({ userId, firestore }, { documentId, ...properties } = {}) {
   const post = createPostRecord(COMMUNITY_ID, {
     authorId: userId,
     authorName: 'Student',
     createdAt: serverTimestamp(),
     ...properties,
   });
-  return setDoc(doc(firestore, 'posts', post.id), post);
+  return setDoc(doc(firestore, 'posts', documentId ?? post.id), post);
 }
 
 function readPost({ firestore }, post) {
@@ -115,11 +115,20 @@ describe('creating', () => {
     );
   });
 
+  it('accepts a file without text', () =>
+    assertSucceeds(createPost(owner, { body: '', attachments: [createAttachmentRecord()] })));
+
   it.each([
     ['a forged author', { authorId: otherMember.userId }],
     ['a forged name', { authorName: 'Professor' }],
     ['a vote count', { votes: 5 }],
     ['a reply count', { replyCount: 5 }],
+    ['the hidden flag', { hidden: true }],
+    ['the edited flag', { edited: true }],
+    ['the deleted flag', { deleted: true }],
+    ["an id other than its document's", { documentId: 'other' }],
+    ['a dot in its id', { id: 'post.1' }],
+    ['a map of attachments', { attachments: {} }],
     ['a chosen time', { createdAt: new Date('2099-01-01') }],
     ['an unknown field', { role: 'moderator' }],
     ['no content', { body: ' ' }],
@@ -130,12 +139,28 @@ describe('creating', () => {
 
   it.each([
     { bytes: 20_971_521 },
+    { bytes: -1 },
+    { bytes: 0.5 },
     { kind: 'voice', durationSec: 301 },
+    { kind: 'voice', durationSec: 0 },
+    { kind: 'voice', durationSec: 0.5 },
+    { kind: 'file', durationSec: 1 },
+    { kind: 'video' },
+    { name: 1 },
+    { mime: 1 },
+    { unknown: 1 },
     { url: 'file:///notes.pdf' },
     { id: '../notes' },
   ])('denies an attachment with %j', (properties) =>
     assertFails(createPost(owner, { attachments: [createAttachmentRecord(properties)] })),
   );
+
+  it.each([0, 1, 2, 3])('denies a URL of 2,001 characters at attachment index %i', (index) => {
+    const invalidAttachment = createAttachmentRecord({ url: 'https://'.padEnd(2001, 'a') });
+    const attachments = Array(4).fill(createAttachmentRecord()).with(index, invalidAttachment);
+
+    return assertFails(createPost(owner, { attachments }));
+  });
 
   it.each([
     ['a thread of another community', { communityId: 'other' }],
@@ -195,8 +220,17 @@ describe('changing', () => {
   it('denies an edit that is not marked as one', () =>
     assertFails(updatePost(owner, thread, { body: 'Changed' })));
 
-  it('denies a deletion that keeps the text', () =>
-    assertFails(updatePost(owner, thread, { deleted: true })));
+  it('denies an edit that leaves no content', () =>
+    assertFails(updatePost(owner, thread, { ...EDIT, body: '' })));
+
+  it.each([
+    ['keeps text', { body: 'Text' }],
+    ['has an attachment', { attachments: [createAttachmentRecord()] }],
+    ['is not marked as one', { deleted: false }],
+    ['changes another field', { votes: 1 }],
+  ])('denies a deletion that %s', (_name, patch) =>
+    assertFails(updatePost(owner, thread, { ...DELETION, ...patch })),
+  );
 
   it('denies editing a hidden post', () => assertFails(updatePost(owner, hiddenThread, EDIT)));
 });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -15,62 +13,27 @@ import {
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 
-import {
-  createAttendanceRecord,
-  createConnectionRecord,
-  createCourseRecord,
-  createCourseworkRecord,
-  createEventRecord,
-} from '../../dev/seed/records';
-import { createDeletedUser, createUser, signedOutFirestore } from '../support/rules';
+import { createCourseRecord } from '../../dev/seed/records';
+import { createDeletedUser, createUser, seedDocument, signedOutFirestore } from '../support/rules';
+import { SYNCED_COLLECTIONS } from '../support/syncedCollections';
+
+const INVALID_COMMON_FIELDS = { id: 'other', deleted: 1, createdAt: new Date(0), unknown: 1 };
 
 const owner = await createUser();
 const otherUser = await createUser();
 
-const createConnection = (userId, properties) =>
-  createConnectionRecord(userId, { id: randomUUID() }, properties);
-
-function sendCreate(firestore, path, record) {
+function sendCreate(firestore, path, record, properties = {}) {
   const timestamps = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
-  return setDoc(doc(firestore, path, record.id), { ...record, ...timestamps });
+  return setDoc(doc(firestore, path, record.id), { ...record, ...timestamps, ...properties });
 }
 
 function sendUpdate(firestore, path, record, patch) {
   return updateDoc(doc(firestore, path, record.id), { updatedAt: serverTimestamp(), ...patch });
 }
 
-describe.each([
-  {
-    pathPattern: 'events',
-    createRecord: createEventRecord,
-    validPatch: { 'overrides.room': 'HS 1' },
-    invalidPatch: { 'fields.startsAt': 'noon' },
-  },
-  {
-    pathPattern: 'coursework',
-    createRecord: createCourseworkRecord,
-    validPatch: { done: true },
-    invalidPatch: { note: 'x'.repeat(4001) },
-  },
-  {
-    pathPattern: 'attendance',
-    createRecord: createAttendanceRecord,
-    validPatch: { state: 'absent' },
-    invalidPatch: { state: 'late' },
-  },
-  {
-    pathPattern: 'users/{uid}/courses',
-    createRecord: createCourseRecord,
-    validPatch: { color: 'pink' },
-    invalidPatch: { hidden: 1 },
-  },
-  {
-    pathPattern: 'connections',
-    createRecord: createConnection,
-    validPatch: { 'portals.tiss.status': 'expired' },
-    invalidPatch: { isListed: false },
-  },
-])('$pathPattern', async ({ pathPattern, createRecord, validPatch, invalidPatch }) => {
+describe.each(SYNCED_COLLECTIONS)('$pathPattern', async (syncedCollection) => {
+  const { pathPattern, createRecord, validPatch, invalidCreates, invalidUpdates } =
+    syncedCollection;
   const path = pathPattern.replace('{uid}', owner.userId);
   const record = createRecord(owner.userId);
   await sendCreate(owner.firestore, path, record);
@@ -118,8 +81,17 @@ describe.each([
   it('denies a second create of the same record', () =>
     assertFails(sendCreate(owner.firestore, path, record)));
 
-  it('denies an invalid value', () =>
-    assertFails(sendUpdate(owner.firestore, path, record, invalidPatch)));
+  it.each(Object.entries({ ...INVALID_COMMON_FIELDS, ...invalidCreates }))(
+    'denies a create with an invalid %s',
+    (field, value) =>
+      assertFails(
+        sendCreate(owner.firestore, path, createRecord(owner.userId), { [field]: value }),
+      ),
+  );
+
+  it.each(Object.entries(invalidUpdates))('denies an update with an invalid %s', (field, value) =>
+    assertFails(sendUpdate(owner.firestore, path, record, { [field]: value })),
+  );
 
   it('denies an unknown field', () =>
     assertFails(sendUpdate(owner.firestore, path, record, { unknown: 1 })));
@@ -134,19 +106,16 @@ describe.each([
     assertFails(deleteDoc(doc(owner.firestore, path, record.id))));
 });
 
-describe.each([{ serverAuthorized: true }, { serverSession: { status: 'active' } }])(
-  'the connection field %j',
-  (serverFields) => {
-    it('is denied on create', () =>
-      assertFails(
-        sendCreate(owner.firestore, 'connections', createConnection(owner.userId, serverFields)),
-      ));
+describe("a user's course in another user's collection", () => {
+  const path = `users/${owner.userId}/courses`;
 
-    it('is denied on update', async () => {
-      const record = createConnection(owner.userId);
-      await sendCreate(owner.firestore, 'connections', record);
+  it('is denied on create', () =>
+    assertFails(sendCreate(otherUser.firestore, path, createCourseRecord(otherUser.userId))));
 
-      await assertFails(sendUpdate(owner.firestore, 'connections', record, serverFields));
-    });
-  },
-);
+  it('is denied on update', async () => {
+    const record = createCourseRecord(otherUser.userId);
+    await seedDocument(`${path}/${record.id}`, record);
+
+    await assertFails(sendUpdate(otherUser.firestore, path, record, { color: 'pink' }));
+  });
+});

@@ -32,7 +32,10 @@ describe('users', () => {
     { credits: 1 },
     { email: 'other@belfry.test' },
     { displayName: ' ' },
+    { displayName: 'a'.repeat(61) },
     { locale: 'xx' },
+    { 'preferences.unknown': 1 },
+    { 'preferences.primaryConnectionId': 1 },
     { 'preferences.notifications.replies': 'yes' },
     { 'preferences.notifications': {} },
   ])('denies the owner writing %j', (patch) =>
@@ -65,8 +68,9 @@ describe('notifications', async () => {
   it('denies another user the read mark', () =>
     assertFails(updateDoc(doc(otherUser.firestore, path), { read: true })));
 
-  it('denies the owner any other field', () =>
-    assertFails(updateDoc(doc(owner.firestore, path), { sentAt: 1 })));
+  it.each([{ sentAt: 1 }, { read: 1 }])('denies the owner writing %j', (patch) =>
+    assertFails(updateDoc(doc(owner.firestore, path), patch)),
+  );
 
   it('denies the owner creating one', () =>
     assertFails(setDoc(doc(owner.firestore, `${path}2`), { read: false })));
