@@ -7,6 +7,24 @@ import { EmptyState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { useCodeRequests } from './codeRequests';
 
+const NOTICES = {
+  ended: {
+    icon: 'time-outline',
+    title: 'browserLink.request.endedTitle',
+    message: 'browserLink.refusals.request_ended',
+  },
+  offline: {
+    icon: 'cloud-offline-outline',
+    title: 'common.errors.offlineTitle',
+    message: 'browserLink.request.offline',
+  },
+  failed: {
+    icon: 'alert-circle-outline',
+    title: 'common.errors.unexpectedTitle',
+    message: 'browserLink.request.offline',
+  },
+} as const;
+
 /** A request that is absent has ended only if the listener is current. It reconnects by itself. */
 export function MissingRequestState(): ReactNode {
   const { t } = useTranslation();
@@ -15,13 +33,14 @@ export function MissingRequestState(): ReactNode {
   const isOnline = useIsOnline();
   if (isOnline && status === 'connecting') return <SkeletonRows rowCount={3} />;
 
-  const hasEnded = isOnline && status === 'current';
+  const onlineCause = status === 'current' ? 'ended' : 'failed';
+  const { icon, title, message } = NOTICES[isOnline ? onlineCause : 'offline'];
   return (
     <EmptyState
-      icon={hasEnded ? 'time-outline' : 'cloud-offline-outline'}
+      icon={icon}
       tone="neutral"
-      title={t(hasEnded ? 'browserLink.request.endedTitle' : 'common.errors.offlineTitle')}
-      message={t(`browserLink.${hasEnded ? 'refusals.request_ended' : 'request.offline'}`)}
+      title={t(title)}
+      message={t(message)}
       action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
     />
   );

@@ -18,6 +18,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useNowMs } from '../ui/useNowMs';
 
+const LINE_BREAK_OPPORTUNITY = '\u200b';
+
 /** The host is never truncated: its end is what distinguishes a look-alike site. */
 export function RequestSummary({ request }: { request: CodeRequest }): ReactNode {
   const { t } = useTranslation();
@@ -37,8 +39,8 @@ export function RequestSummary({ request }: { request: CodeRequest }): ReactNode
         >
           <Icon name="laptop-outline" size={30} color="primary" />
         </CircularTimer>
-        <Text variant="cardTitle" align="center" style={styles.host}>
-          {host}
+        <Text variant="cardTitle" align="center" aria-label={host} style={styles.host}>
+          {host.replaceAll('.', `.${LINE_BREAK_OPPORTUNITY}`)}
         </Text>
         <Text variant="rowRegular" color="textSecondary" align="center">
           {t('browserLink.request.asking', { name: request.browserName })}

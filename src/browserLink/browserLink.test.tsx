@@ -51,7 +51,7 @@ describe('a code request', () => {
     await waitFor(() => expect(present).toHaveBeenCalled());
 
     await openLink(phone, present.mock.calls[0][0].link);
-    await screen.findByText('login.university.example');
+    await screen.findByLabelText('login.university.example');
     await pressButton('University');
     await screen.findByText('Code sent to Chrome on Windows');
 
@@ -60,6 +60,17 @@ describe('a code request', () => {
       entryName: 'University',
       origin: ORIGIN,
     });
+  });
+
+  it('ends on screen after two minutes', async () => {
+    const { phone, browser } = await launchPaired();
+    await browser.callRelay({ action: 'request', origin: ORIGIN });
+    await pressButton('Open');
+    await screen.findByLabelText('login.university.example');
+
+    await phone.advanceTime(Date.now() - phone.clock.getNowMs() + 120_000);
+
+    expect(await screen.findByText('This request has ended')).toBeOnTheScreen();
   });
 
   it('opens from the list and can be declined', async () => {

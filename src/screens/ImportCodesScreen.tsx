@@ -34,9 +34,7 @@ export function ImportCodesScreen({ navigation }: ScreenProps<'ImportCodes'>): R
     resolver: zodResolver(z.object({ passphrase: passphraseSchema })),
     defaultValues: { passphrase: '' },
   });
-  const pick = useAsyncAction(async () =>
-    setFile((await pickBackup(device.services.files)) ?? file),
-  );
+  const pick = useAsyncAction(async () => setFile((await pickBackup(device.services)) ?? file));
   const submit = useAsyncAction((backup: Backup, vaultKey: Uint8Array) =>
     handleSubmit(async ({ passphrase }) => {
       const count = await importBackup(device, backup, { vaultKey, passphrase, onProgress });

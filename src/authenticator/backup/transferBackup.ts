@@ -1,7 +1,7 @@
 import { getLocalDate } from '@belfry/core/time/localDate';
 
-import type { Files } from '../../services/device';
 import type { DeviceScope } from '../../services/scopes';
+import type { Services } from '../../services/Services';
 import { addEntries, decryptSecret, listEntries } from '../vault/entries';
 import {
   decryptBackup,
@@ -52,13 +52,21 @@ export async function exportBackup(
 }
 
 /** Null when the student cancels. */
-export async function pickBackup(files: Files): Promise<PickedBackup | null> {
+export async function pickBackup({
+  attachmentFiles,
+  files,
+}: Services): Promise<PickedBackup | null> {
   const file = await files.pickFile();
   if (file === null) return null;
-  if (file.bytes > MAX_BACKUP_BYTES) {
-    return { ok: false, error: 'not-a-backup', fileName: file.name };
+  try {
+    if (file.bytes > MAX_BACKUP_BYTES) {
+      return { ok: false, error: 'not-a-backup', fileName: file.name };
+    }
+    return { ...parseBackupFile(await files.readText(file.uri)), fileName: file.name };
+  } finally {
+    // The picker's cached copy can be another app's unencrypted export.
+    attachmentFiles.removeLocalFile(file.uri);
   }
-  return { ...parseBackupFile(await files.readText(file.uri)), fileName: file.name };
 }
 
 /** Adds the entries that the phone lacks and returns their count; null for a wrong passphrase. */

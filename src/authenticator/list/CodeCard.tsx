@@ -3,7 +3,7 @@ import { SECOND_MS } from '@belfry/core/time/durations';
 import type { TFunction } from 'i18next';
 import { memo, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
@@ -21,6 +21,7 @@ import { CodeLine } from './CodeLine';
 import { TickContext } from './TickProvider';
 
 const EXPIRY_WARNING_SEC = 5;
+const MIN_WIDTH_FOR_INLINE_NOTE = 360;
 
 interface CardContentProps {
   entry: AuthEntry;
@@ -54,11 +55,12 @@ const CardContent = memo(function CardContent(props: CardContentProps): ReactNod
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const name = getEntryFullName(t, entry);
   const title = getEntryTitle(t, entry);
   const note = renderNote(t, isCopied, nextCode);
-  // Beside eight digits the note would wrap, which would change the card's height every period.
-  const isNoteInline = entry.digits === 6;
+  // A note that wraps would change the card's height every period.
+  const isNoteInline = entry.digits === 6 && width / fontScale >= MIN_WIDTH_FOR_INLINE_NOTE;
   // Spaces make a screen reader say the digits one by one.
   const spokenCode = code === null ? t('authenticator.list.damaged') : [...code].join(' ');
   return (

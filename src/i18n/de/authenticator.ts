@@ -2,7 +2,7 @@ import type { authenticator as english } from '../en/authenticator';
 
 export const authenticator: typeof english = {
   title: 'Authenticator',
-  subtitle: 'Nur auf diesem Handy gespeichert',
+  subtitle: 'Nur auf diesem Handy',
   unnamed: 'Konto ohne Namen',
   empty: {
     title: 'Noch keine Codes',
@@ -90,7 +90,7 @@ export const authenticator: typeof english = {
     'missing-name': 'Gib einen Namen ein, damit du den Code wiederfindest.',
     'missing-secret': 'Der Einrichtungsschlüssel fehlt.',
     'invalid-secret':
-      'Ein Schlüssel hat mindestens 10 Zeichen: nur die Buchstaben A–Z und die Ziffern 2–7.',
+      'Ein Schlüssel hat mindestens 10 Zeichen: nur die Buchstaben A bis Z und die Ziffern 2 bis 7.',
     'invalid-period': 'Ein Code muss 1 bis 3600 ganze Sekunden gelten.',
     'invalid-export': 'Dieser Export ist unvollständig. Erstelle ihn in Google Authenticator neu.',
     'unsupported-type': 'Belfry unterstützt nur zeitbasierte Codes (TOTP).',
