@@ -7,6 +7,7 @@ import {
   launchInThread,
   listReplies,
   openThread,
+  sendReply,
   setOnline,
 } from '../../test/support/discussionsApp';
 import { enterText, openLink, pressButton, selectMenuItem } from '../../test/support/interactions';
@@ -148,6 +149,17 @@ it('plays a recording before it is sent', async () => {
   await pressButton('Play voice message');
 
   expect(screen.getByRole('button', { name: 'Pause voice message' })).toBeOnTheScreen();
+});
+
+it('does not record after a double tap on Send', async () => {
+  const { phone } = await launchWithMediaStore();
+  const requestMicrophone = jest.spyOn(phone.voiceAudio, 'requestMicrophone');
+  jest.spyOn(phone.clock, 'getNowMs').mockReturnValue(Date.now());
+
+  await sendReply('Thank you');
+  await pressButton('Record a voice message');
+
+  expect(requestMicrophone).not.toHaveBeenCalled();
 });
 
 it('ends a recording after five minutes', async () => {

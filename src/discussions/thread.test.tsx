@@ -46,11 +46,25 @@ describe('reading', () => {
   it('loads the next page at the end of the list', async () => {
     const { thread } = await launchInThread();
     await writeNumberedPosts({ communityId: thread.communityId, threadId: thread.id }, 26);
-    const firstReply = await screen.findByText('Answer 1');
+    let scrollView = await screen.findByText('Answer 1');
+    while (scrollView.type !== 'RCTScrollView') scrollView = scrollView.parent;
 
-    await fireEvent.scroll(firstReply, { nativeEvent: { contentOffset: { x: 0, y: 1000 } } });
+    await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { x: 0, y: 1000 } } });
 
     expect(await screen.findByText('Answer 26')).toBeOnTheScreen();
+  });
+
+  it('takes a reply offline in a thread that was only listed', async () => {
+    const { phone, thread } = await launchInThread();
+    await writeNumberedPosts({ communityId: thread.communityId, threadId: null }, 1);
+    await openLink(phone, `belfry://communities/${thread.communityId}`);
+    await screen.findByText('Answer 1');
+    await setOnline(phone, false);
+
+    await pressButton('Answer 1');
+    await sendReply('Thank you');
+
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
   it('keeps stored replies on screen while the listener fails, and recovers by itself', async () => {

@@ -14,6 +14,7 @@ import { ListRow } from '../ui/ListRow';
 import { LiveState } from '../ui/LiveState';
 import { ScrollScreen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
+import { StaleDataBanner } from '../ui/StaleDataBanner';
 import { useAsyncAction } from '../ui/useAsyncAction';
 
 function BlockedUserList(): ReactNode {
@@ -33,23 +34,26 @@ function BlockedUserList(): ReactNode {
     );
   }
   return (
-    <RowGroup>
-      {users.map((user) => (
-        <ListRow
-          key={user.blockedUserId}
-          title={user.displayName}
-          leading={<InitialsTile isRound name={user.displayName} />}
-          trailing={
-            <Button
-              isCompact
-              variant="tonal"
-              label={t('discussions.block.unblock')}
-              onPress={() => unblock.run(user)}
-            />
-          }
-        />
-      ))}
-    </RowGroup>
+    <>
+      <StaleDataBanner status={status} />
+      <RowGroup>
+        {users.map((user) => (
+          <ListRow
+            key={user.blockedUserId}
+            title={user.displayName}
+            leading={<InitialsTile isRound name={user.displayName} />}
+            trailing={
+              <Button
+                isCompact
+                variant="tonal"
+                label={t('discussions.block.unblock')}
+                onPress={() => unblock.run(user)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 }
 

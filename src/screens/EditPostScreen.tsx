@@ -8,6 +8,7 @@ import { BodyLengthNotice } from '../discussions/composer/BodyLengthNotice';
 import { PostBodyField } from '../discussions/composer/PostBodyField';
 import { editPost } from '../discussions/posts/postActions';
 import { PostUnavailableState } from '../discussions/posts/PostUnavailableState';
+import { SkeletonPosts } from '../discussions/posts/SkeletonPosts';
 import { usePost } from '../discussions/posts/usePost';
 import type { ScreenProps } from '../navigation/types';
 import { useAccount } from '../services/scopes';
@@ -61,7 +62,11 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   if (post) return <EditPostForm post={post} header={header} />;
   return (
     <ScrollScreen header={header}>
-      {post === null ? <PostUnavailableState /> : <LiveState status={status} />}
+      {post === null ? (
+        <PostUnavailableState />
+      ) : (
+        <LiveState status={status} skeleton={<SkeletonPosts postCount={1} />} />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { NotificationRow } from '../notifications/NotificationRow';
 import { markAsRead, useReceivedNotifications } from '../notifications/receivedNotifications';
 import { useAccount } from '../services/scopes';
+import { SPACING } from '../theme/metrics';
 import { RowGroupItem } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -11,6 +13,7 @@ import { LiveState } from '../ui/LiveState';
 import { Screen, ScrollScreen } from '../ui/Screen';
 import { ScreenList } from '../ui/ScreenList';
 import { StackHeader } from '../ui/StackHeader';
+import { StaleDataBanner } from '../ui/StaleDataBanner';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function NotificationsScreen(): ReactNode {
   if (!notifications?.length) {
     return (
       <ScrollScreen header={header}>
+        {notifications !== undefined && <StaleDataBanner status={status} />}
         {notifications === undefined ? (
           <LiveState status={status} />
         ) : (
@@ -54,7 +58,10 @@ export function NotificationsScreen(): ReactNode {
             <NotificationRow notification={item} />
           </RowGroupItem>
         )}
+        ListHeaderComponent={<StaleDataBanner status={status} style={styles.banner} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.gap } });

@@ -4,6 +4,7 @@ import { CommunityProvider } from '../discussions/communities/CommunityProvider'
 import { useOpenCommunity } from '../discussions/communities/openCommunity';
 import { ClosedThreadDraft } from '../discussions/composer/ClosedThreadDraft';
 import { PostUnavailableState } from '../discussions/posts/PostUnavailableState';
+import { SkeletonPosts } from '../discussions/posts/SkeletonPosts';
 import { ThreadView } from '../discussions/posts/ThreadView';
 import { usePost } from '../discussions/posts/usePost';
 import { useQueuedPosts } from '../discussions/queue/postQueue';
@@ -20,7 +21,11 @@ function ThreadLoader({ threadId }: { threadId: string }): ReactNode {
   if (thread !== undefined) return <ThreadView thread={thread} />;
   return (
     <ScrollScreen header={<StackHeader title={community.title} />}>
-      {post === null ? <PostUnavailableState /> : <LiveState status={status} />}
+      {post === null ? (
+        <PostUnavailableState />
+      ) : (
+        <LiveState status={status} skeleton={<SkeletonPosts />} />
+      )}
       {post === null && <ClosedThreadDraft list={{ communityId: community.id, threadId }} />}
     </ScrollScreen>
   );

@@ -9,9 +9,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { LiveState } from '../../ui/LiveState';
 import { SearchField } from '../../ui/SearchField';
 import { Section } from '../../ui/Section';
+import { StaleDataBanner } from '../../ui/StaleDataBanner';
 import { Text } from '../../ui/Text';
 import { useConnections } from '../../university/connectionCollection';
-import { StaleDataBanner } from '../StaleDataBanner';
 import { compareCommunities, useEligibleCommunities, useMemberships } from './communities';
 import { CommunityRow } from './CommunityRow';
 
@@ -86,7 +86,8 @@ export function CommunityList(): ReactNode {
         </Text>
       ) : (
         <EmptyState
-          icon="search"
+          icon="search-outline"
+          tone="neutral"
           title={t('discussions.communities.noMatch.title')}
           message={t('discussions.communities.noMatch.message')}
         />

@@ -8,6 +8,7 @@ import { ScrollScreen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
 import { useConnections } from '../../university/connectionCollection';
 import { PostDialogProvider } from '../posts/PostDialogProvider';
+import { SkeletonPosts } from '../posts/SkeletonPosts';
 import { createOpenReportsSource, getBlockedUsersSource } from '../sources';
 import { useCommunity, useMemberships } from './communities';
 import { DisconnectedState, NonMemberState } from './NoAccessStates';
@@ -66,7 +67,7 @@ export function CommunityProvider({
         {memberships.isCurrent ? (
           <NonMemberState communityId={communityId} />
         ) : (
-          <LiveState status={memberships} />
+          <LiveState status={memberships} skeleton={<SkeletonPosts />} />
         )}
       </ScrollScreen>
     );

@@ -1,7 +1,7 @@
 import { getSubjectCommunityId } from '@belfry/core/discussions/listEligibleCommunities';
 import type { CommunitySummary } from '@belfry/core/model/community';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -36,7 +36,8 @@ function JoinButton({ community }: { community: CommunitySummary }): ReactNode {
   );
 }
 
-export function CommunityRow({
+/** Memoized, because the list renders on each keystroke of its search. */
+export const CommunityRow = memo(function CommunityRow({
   community,
   isJoined,
 }: {
@@ -62,4 +63,4 @@ export function CommunityRow({
   ) : (
     <ListRow {...rowProps} trailing={<JoinButton community={community} />} />
   );
-}
+});

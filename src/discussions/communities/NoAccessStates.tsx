@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui/EmptyState';
-import { SkeletonRows } from '../../ui/SkeletonRows';
+import { SkeletonPosts } from '../posts/SkeletonPosts';
 import { useEligibleCommunities, useJoinCommunity } from './communities';
 import { useLeaveCommunity } from './useLeaveCommunity';
 
@@ -12,7 +12,7 @@ export function NonMemberState({ communityId }: { communityId: string }): ReactN
   const { t } = useTranslation();
   const { joinCommunity, isJoining } = useJoinCommunity(communityId);
   const community = useEligibleCommunities().find(({ id }) => id === communityId);
-  if (isJoining) return <SkeletonRows />;
+  if (isJoining) return <SkeletonPosts />;
   return (
     <EmptyState
       icon="people-outline"

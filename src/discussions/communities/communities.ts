@@ -24,10 +24,13 @@ export function useMemberships(): LiveDocuments<Membership> {
 
 export function useEligibleCommunities(): CommunitySummary[] {
   const { records } = useStore(getCourseCollection(useAccount()).store);
-  const institutions = useConnections()
-    .filter((connection) => connection.isListed)
-    .map((connection) => connection.institution);
-  return listEligibleCommunities(institutions, [...records.values()]);
+  const connections = useConnections();
+  return useMemo(() => {
+    const institutions = connections
+      .filter((connection) => connection.isListed)
+      .map((connection) => connection.institution);
+    return listEligibleCommunities(institutions, [...records.values()]);
+  }, [connections, records]);
 }
 
 /** Null when nobody has joined the community yet; undefined until that is known. */

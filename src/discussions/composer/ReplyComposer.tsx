@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services/scopes';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -17,12 +18,26 @@ import { isDraftEmpty } from './drafts';
 import { RecordingBar } from './RecordingBar';
 import { useComposer, type Composer } from './useComposer';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 function InputRow({ composer }: { composer: Composer }): ReactNode {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const styles = useStyles();
   const { draft, canSend, setBody, attachMedia, sendDraft } = composer;
   const attachActions = useAttachActions(composer);
+  const { clock } = useServices();
+  const sentAt = useRef(-Infinity);
+
+  function sendReply(): void {
+    sentAt.current = clock.getNowMs();
+    sendDraft();
+  }
+
+  // The microphone button replaces Send, so it receives the second tap of a double tap.
+  function startRecording(): void {
+    if (clock.getNowMs() - sentAt.current >= DOUBLE_TAP_INTERVAL_MS) attachMedia('voice');
+  }
 
   return (
     <View style={styles.inputRow}>
@@ -48,7 +63,7 @@ function InputRow({ composer }: { composer: Composer }): ReactNode {
           icon="mic-outline"
           tint={colors.primary}
           label={t('discussions.composer.record')}
-          onPress={() => attachMedia('voice')}
+          onPress={startRecording}
         />
       ) : (
         <IconButton
@@ -56,7 +71,7 @@ function InputRow({ composer }: { composer: Composer }): ReactNode {
           icon="arrow-up"
           label={t('discussions.composer.send')}
           disabled={!canSend}
-          onPress={sendDraft}
+          onPress={sendReply}
         />
       )}
     </View>

@@ -2,22 +2,24 @@ import { reportReasonSchema, type Post } from '@belfry/core/model/post';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { Card } from '../../ui/Card';
 import { Pill } from '../../ui/Pill';
 import { PillButton } from '../PillButton';
 import { PostContent } from '../posts/PostContent';
 import { PostHeader } from '../posts/PostHeader';
-import { useModerationActions, useOpenReports } from './moderationActions';
+import { useModeration, useOpenReports } from './moderationActions';
 
 /** Shows the post even when the moderator has blocked its author. */
 export function ModerationCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const reports = useOpenReports(post.id);
-  const actions = useModerationActions(post);
+  const { actions, isRunning } = useModeration(post);
   const reasonCounts = reportReasonSchema.options
     .map((reason) => ({
       reason,
@@ -39,7 +41,7 @@ export function ModerationCard({ post }: { post: Post }): ReactNode {
       </View>
       <View style={styles.actions}>
         {actions.map((action) => (
-          <PillButton key={action.label} variant="tonal" {...action} />
+          <PillButton key={action.label} variant="tonal" disabled={isRunning} {...action} />
         ))}
         <PillButton
           variant="neutral"
@@ -52,6 +54,7 @@ export function ModerationCard({ post }: { post: Post }): ReactNode {
             })
           }
         />
+        {isRunning && <ActivityIndicator color={colors.primary} />}
       </View>
     </Card>
   );

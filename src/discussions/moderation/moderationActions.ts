@@ -26,8 +26,13 @@ export function useOpenReports(postId: string): Report[] {
   return useOpenCommunity().openReports.values?.filter((report) => report.postId === postId) ?? [];
 }
 
-/** Empty for a student who is not a moderator. */
-export function useModerationActions({ id: postId, hidden }: Post): MenuAction[] {
+interface Moderation {
+  /** Empty for a student who is not a moderator. */
+  actions: MenuAction[];
+  isRunning: boolean;
+}
+
+export function useModeration({ id: postId, hidden }: Post): Moderation {
   const { t } = useTranslation();
   const services = useServices();
   const { isModerator } = useOpenCommunity();
@@ -36,13 +41,16 @@ export function useModerationActions({ id: postId, hidden }: Post): MenuAction[]
     await callFunction(services, moderatePostContract, { postId, action });
     showToast(t(`discussions.moderation.results.${action}`));
   });
-  if (!isModerator) return [];
+  if (!isModerator) return { actions: [], isRunning: false };
 
   const actions: ModerationAction[] = [hidden ? 'restore' : 'hide'];
   if (hasOpenReports) actions.push('resolve');
-  return actions.map((action) => ({
-    label: t(`discussions.moderation.actions.${action}`),
-    icon: ACTION_ICONS[action],
-    onPress: () => moderation.run(action),
-  }));
+  return {
+    isRunning: moderation.isRunning,
+    actions: actions.map((action) => ({
+      label: t(`discussions.moderation.actions.${action}`),
+      icon: ACTION_ICONS[action],
+      onPress: () => moderation.run(action),
+    })),
+  };
 }

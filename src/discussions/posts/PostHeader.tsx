@@ -1,7 +1,7 @@
 import type { Post } from '@belfry/core/model/post';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../account/formatter';
 import { useAccount } from '../../services/scopes';
@@ -13,7 +13,7 @@ import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { useNowMs } from '../../ui/useNowMs';
 import { useOpenCommunity } from '../communities/openCommunity';
-import { useOpenReports } from '../moderation/moderationActions';
+import { useModeration, useOpenReports } from '../moderation/moderationActions';
 import { useOutboxEntry } from '../queue/outboxEntries';
 import { usePostMenu } from './usePostMenu';
 
@@ -22,7 +22,8 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
   const { colors } = useTheme();
   const { moderatorIds } = useOpenCommunity();
   const entry = useOutboxEntry('post', post.id);
-  const actions = usePostMenu(post, entry);
+  const moderation = useModeration(post);
+  const actions = usePostMenu(post, entry, moderation.actions);
   const reportCount = useOpenReports(post.id).length;
   const age = useFormatter().formatAge(post.createdAt, useNowMs());
   const isOwn = post.authorId === useAccount().userId;
@@ -53,6 +54,7 @@ export function PostHeader({ post }: { post: Post }): ReactNode {
           />
         )}
       </View>
+      {moderation.isRunning && <ActivityIndicator color={colors.primary} />}
       <View style={styles.menu}>
         <ActionMenu
           actions={actions}

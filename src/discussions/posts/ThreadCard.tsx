@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../services/scopes';
+import { storeSnapshot } from '../../sync/snapshotCache';
 import { SPACING } from '../../theme/metrics';
 import { RowGroup } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { AttachmentPills } from '../attachments/AttachmentPills';
 import { PillButton } from '../PillButton';
+import { createPostSource } from '../sources';
 import { PostView } from './PostView';
 
 const PREVIEW_LINE_COUNT = 4;
@@ -17,8 +20,13 @@ const PREVIEW_LINE_COUNT = 4;
 export function ThreadCard({ thread }: { thread: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openThread = (): void =>
+  const account = useAccount();
+
+  function openThread(): void {
+    // With its first post stored, the thread opens at once and takes replies offline.
+    storeSnapshot(account, createPostSource(account, thread.id).key, [thread]);
     navigation.navigate('Thread', { communityId: thread.communityId, threadId: thread.id });
+  }
 
   const preview = (
     <Touchable onPress={openThread} style={styles.preview}>
@@ -30,7 +38,9 @@ export function ThreadCard({ thread }: { thread: Post }): ReactNode {
     <PillButton
       variant="neutral"
       icon="chatbubble-outline"
-      label={t('discussions.threads.replyButton', { count: thread.replyCount })}
+      label={t(thread.hidden ? 'discussions.replies.count' : 'discussions.threads.replyButton', {
+        count: thread.replyCount,
+      })}
       onPress={openThread}
     />
   );

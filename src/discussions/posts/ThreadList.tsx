@@ -7,11 +7,12 @@ import { SPACING } from '../../theme/metrics';
 import { EmptyState } from '../../ui/EmptyState';
 import { LiveState } from '../../ui/LiveState';
 import { ScreenList } from '../../ui/ScreenList';
+import { StaleDataBanner } from '../../ui/StaleDataBanner';
 import { Text } from '../../ui/Text';
 import { useOpenCommunity } from '../communities/openCommunity';
 import { OpenReportsBanner } from '../moderation/OpenReportsBanner';
-import { StaleDataBanner } from '../StaleDataBanner';
 import { PostListFooter, PostListHeader } from './PostListParts';
+import { SkeletonPosts } from './SkeletonPosts';
 import { ThreadCard } from './ThreadCard';
 import { usePostList } from './usePostList';
 
@@ -45,6 +46,7 @@ export function ThreadList(): ReactNode {
   if (list.isLoaded && !list.hasNextPage && threads.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
+        <StaleDataBanner status={list.status} />
         <OpenReportsBanner />
         <EmptyState
           icon="chatbubbles-outline"
@@ -69,11 +71,13 @@ export function ThreadList(): ReactNode {
           <OpenReportsBanner />
         </PostListHeader>
       }
-      ListEmptyComponent={<LiveState status={list.status} />}
+      ListEmptyComponent={<LiveState status={list.status} skeleton={<SkeletonPosts />} />}
       ListFooterComponent={<PostListFooter list={list} />}
       onEndReached={list.loadNextPage}
     />
   );
 }
 
-const styles = StyleSheet.create({ empty: { flexGrow: 1, paddingHorizontal: SPACING.screen } });
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+});

@@ -10,15 +10,16 @@ import { LiveState } from '../../ui/LiveState';
 import { Screen } from '../../ui/Screen';
 import { ScreenList } from '../../ui/ScreenList';
 import { StackHeader } from '../../ui/StackHeader';
+import { StaleDataBanner } from '../../ui/StaleDataBanner';
 import { Text } from '../../ui/Text';
 import { useOpenCommunity } from '../communities/openCommunity';
 import { ClosedThreadDraft } from '../composer/ClosedThreadDraft';
 import { ReplyComposer } from '../composer/ReplyComposer';
 import { useOutboxEntry } from '../queue/outboxEntries';
-import { StaleDataBanner } from '../StaleDataBanner';
 import { FollowButton } from './FollowButton';
 import { PostListFooter, PostListHeader } from './PostListParts';
 import { PostView } from './PostView';
+import { SkeletonPosts } from './SkeletonPosts';
 import { usePostList } from './usePostList';
 
 export function ThreadView({ thread }: { thread: Post }): ReactNode {
@@ -70,14 +71,20 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
         )}
         ListHeaderComponent={
           <PostListHeader list={list} title={title}>
-            {list.isLoaded && <StaleDataBanner status={list.status} />}
+            {(list.isLoaded || replies.length > 0) && <StaleDataBanner status={list.status} />}
             <RowGroup>
               <PostView post={thread} />
             </RowGroup>
             {!isOpen && <ClosedThreadDraft list={listKey} />}
           </PostListHeader>
         }
-        ListEmptyComponent={list.isLoaded ? emptyState : <LiveState status={list.status} />}
+        ListEmptyComponent={
+          list.isLoaded ? (
+            emptyState
+          ) : (
+            <LiveState status={list.status} skeleton={<SkeletonPosts postCount={2} />} />
+          )
+        }
         ListFooterComponent={<PostListFooter list={list} />}
         onEndReached={list.loadNextPage}
       />

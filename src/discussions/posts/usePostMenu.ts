@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../services/scopes';
 import type { OutboxEntry } from '../../sync/outboxEntry';
 import type { MenuAction } from '../../ui/ActionMenu';
-import { useModerationActions } from '../moderation/moderationActions';
 import { discardWithUndo } from '../queue/FailedEntryNotice';
 import { useOpenPostDialog } from './PostDialogProvider';
 
 /** `entry` is the post's outbox entry, while the server has not acknowledged it. */
-export function usePostMenu(post: Post, entry: OutboxEntry | undefined): MenuAction[] {
+export function usePostMenu(
+  post: Post,
+  entry: OutboxEntry | undefined,
+  moderationActions: MenuAction[],
+): MenuAction[] {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
   const openDialog = useOpenPostDialog();
-  const moderationActions = useModerationActions(post);
 
   if (entry !== undefined) {
     const onPress = (): void => discardWithUndo(account, entry);

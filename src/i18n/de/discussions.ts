@@ -3,8 +3,6 @@ import type { discussions as english } from '../en/discussions';
 export const discussions: typeof english = {
   title: 'Communitys',
   subtitle: 'Frag nach und hilf anderen',
-  offline: 'Du bist offline und siehst den zuletzt gespeicherten Stand.',
-  notUpdating: 'Gerade kommt nichts Neues an. Belfry versucht es weiter.',
   communities: {
     search: 'Communitys suchen',
     joined: 'Deine Communitys',
@@ -132,6 +130,7 @@ export const discussions: typeof english = {
     review: 'Prüfen',
     hidden: 'Ausgeblendet',
     openThread: 'Thema',
+    postNotLoaded: 'Dieser gemeldete Beitrag wurde noch nicht geladen.',
     reportCount_one: '{{count}} Meldung',
     reportCount_other: '{{count}} Meldungen',
     openReportCount_one: '{{count}} offene Meldung',
@@ -162,7 +161,7 @@ export const discussions: typeof english = {
     send: 'Senden',
     attach: 'Anhängen',
     record: 'Sprachnachricht aufnehmen',
-    recording: 'Aufnahme läuft',
+    recording: 'Aufnahme',
     stopRecording: 'Aufnahme beenden',
     recordingFailed: 'Die Aufnahme konnte nicht gespeichert werden. Versuch es noch mal.',
     remove: '{{name}} entfernen',

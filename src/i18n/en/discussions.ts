@@ -1,8 +1,6 @@
 export const discussions = {
   title: 'Communities',
   subtitle: 'Ask and help your classmates',
-  offline: 'You’re offline. This is what was saved on your phone.',
-  notUpdating: 'Updates aren’t coming through. Belfry keeps trying.',
   communities: {
     search: 'Search communities',
     joined: 'Your communities',
@@ -120,6 +118,7 @@ export const discussions = {
     review: 'Review',
     hidden: 'Hidden',
     openThread: 'Thread',
+    postNotLoaded: 'This reported post hasn’t been loaded yet.',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
     openReportCount_one: '{{count}} open report',
