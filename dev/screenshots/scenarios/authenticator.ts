@@ -1,6 +1,7 @@
 import type { LockCheckResult } from '../../../src/services/authenticator';
 import type { Preview } from '../Preview';
 import { addCodes, scanQrCode, setCameraPermission } from '../steps/addCodes';
+import { selectMenuItem } from '../steps/selectMenuItem';
 
 /** The first of two QR codes: two new accounts, a duplicate and an HOTP account. */
 const GOOGLE_EXPORT_URI =
@@ -42,12 +43,10 @@ async function captureAdding(preview: Preview): Promise<void> {
 async function captureEditing(preview: Preview): Promise<void> {
   const { t } = preview;
   const optionsLabel = t('authenticator.list.options', { name: 'GitLab (student@example.edu)' });
-  await preview.pressButton(optionsLabel);
-  await preview.page.getByRole('menuitem', { name: t('common.edit') }).click();
+  await selectMenuItem(preview, optionsLabel, t('common.edit'));
   await preview.capture('authenticator-edit');
   await preview.pressButton(t('common.close'));
-  await preview.pressButton(optionsLabel);
-  await preview.page.getByRole('menuitem', { name: t('common.delete') }).click();
+  await selectMenuItem(preview, optionsLabel, t('common.delete'));
   await preview.capture('authenticator-delete');
   await preview.pressButton(t('common.cancel'));
 }
@@ -71,11 +70,23 @@ export async function runScenario(preview: Preview): Promise<void> {
 
   await returnFromBackground(preview, 'cancelled');
   await preview.capture('authenticator-locked');
+  await returnFromBackground(preview, 'failed');
+  await preview.pressButton(t('authenticator.lock.unlock'));
+  await preview.capture('authenticator-lock-failed');
   await returnFromBackground(preview, 'not-enrolled');
   await preview.pressButton(t('authenticator.lock.unlock'));
   await setSecondOfMinute(preview, 12);
   await preview.capture('authenticator-no-lock');
+  await preview.page.evaluate(() =>
+    window.belfry.secureStore.setItem('authenticator.key', btoa('k'.repeat(32))),
+  );
+  await returnFromBackground(preview, 'passed');
+  await preview.capture('authenticator-damaged');
   await preview.page.evaluate(() => window.belfry.secureStore.removeItem('authenticator.key'));
   await returnFromBackground(preview, 'passed');
   await preview.capture('authenticator-missing-key');
+  // A dialog does not fade in while the time is fixed.
+  await preview.page.clock.setSystemTime(Date.now());
+  await preview.pressButton(t('authenticator.missingKey.reset'));
+  await preview.capture('authenticator-reset');
 }

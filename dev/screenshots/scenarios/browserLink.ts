@@ -1,6 +1,8 @@
 import { SimulatedBrowser } from '../../extension/SimulatedBrowser';
 import type { Preview } from '../Preview';
 import { addCodes, scanQrCode, setCameraPermission } from '../steps/addCodes';
+import { captureOffline } from '../steps/captureLoadStates';
+import { holdRequests } from '../steps/serverFaults';
 
 async function pairBrowser(preview: Preview, platform: string): Promise<SimulatedBrowser> {
   const browser = new SimulatedBrowser(preview.backend.environment, platform);
@@ -21,8 +23,14 @@ async function captureRequest(preview: Preview, browser: SimulatedBrowser): Prom
   await preview.capture('browserLink-request-banner');
   await preview.pressButton(t('browserLink.request.open'));
   await preview.capture('browserLink-request');
+  const releaseRequests = await holdRequests(preview, 'functions');
+  await preview.pressButton(/^GitLab/);
+  await preview.capture('browserLink-request-sending');
   await browser.callRelay({ action: 'cancel' });
+  releaseRequests();
   await preview.waitForText(t('browserLink.request.endedTitle'));
+  const toast = preview.page.getByText(t('browserLink.refusals.request_ended')).nth(1);
+  await toast.waitFor({ state: 'hidden' });
   await preview.capture('browserLink-request-ended');
   await preview.pressButton(t('common.done'));
 }
@@ -44,19 +52,24 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.pressButton(t('browserLink.pair.title'));
   await preview.capture('browserLink-camera-denied');
   await setCameraPermission(preview, true);
+  await preview.capture('browserLink-scan');
+  await scanQrCode(preview, 'https://example.com');
+  await preview.capture('browserLink-scan-unrelated');
   await pairBrowser(preview, 'macOS');
   await preview.pressButton(t('browserLink.pair.title'));
   const browser = await pairBrowser(preview, 'Windows');
   await preview.capture('browserLink-list');
+  await preview.pressButton(/Windows/);
+  await preview.page.getByRole('menuitem').click();
+  await preview.capture('browserLink-revoke');
+  await preview.pressButton(t('common.cancel'));
 
   await profile.update({ planExpiresAt: 0 });
   await preview.waitForText(t('browserLink.list.planEnded'));
   await preview.capture('browserLink-expired');
   await profile.update({ plan: 'lite', planExpiresAt: null });
   await preview.waitForText(t('browserLink.list.limit', { count: 1 }));
-  await preview.setOnline(false);
-  await preview.capture('browserLink-downgraded-offline');
-  await preview.setOnline(true);
+  await captureOffline(preview, 'browserLink-downgraded-offline');
   await preview.pressButton(t('common.back'));
 
   await captureRequest(preview, browser);

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@belfry/core/time/durations';
 
 import type { Preview } from '../Preview';
-import { seedDemoCommunities, selectMenuItem } from '../steps/discussions';
+import { seedDemoCommunities } from '../steps/discussions';
+import { selectMenuItem } from '../steps/selectMenuItem';
 
 async function captureCommunities(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -70,6 +71,8 @@ async function captureQueue(preview: Preview): Promise<void> {
   await preview.openLink('belfry://communities');
   await preview.pressButton(t('discussions.queue.show'));
   await preview.capture('discussions-unsent');
+  await preview.pressButton(t('common.retry'));
+  await preview.capture('discussions-unsent-empty');
   await preview.pressButton(t('common.back'));
 }
 

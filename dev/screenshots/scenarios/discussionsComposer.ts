@@ -1,6 +1,8 @@
 import { getMediaOrigin } from '../../fakes/discussions/sampleFiles';
 import type { Preview } from '../Preview';
-import { seedDemoCommunities, selectMenuItem } from '../steps/discussions';
+import { seedDemoCommunities } from '../steps/discussions';
+import { selectMenuItem } from '../steps/selectMenuItem';
+import { holdRequests } from '../steps/serverFaults';
 
 async function captureNewThread(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -10,7 +12,13 @@ async function captureNewThread(preview: Preview): Promise<void> {
     t('discussions.composer.body'),
     'Is this the model that we need for the survey data?',
   );
+  const releaseUpload = await holdRequests(preview, 'media');
+  await preview.setOnline(false);
   await preview.pressButton(t('discussions.attachments.kinds.image'));
+  await preview.capture('discussionsComposer-offline');
+  await preview.setOnline(true);
+  await preview.capture('discussionsComposer-uploading');
+  releaseUpload();
   await preview.pressButton(t('discussions.attachments.kinds.voice'));
   await preview.capture('discussionsComposer-recording');
   await preview.pressButton(t('discussions.composer.stopRecording'));
@@ -32,6 +40,7 @@ async function captureReply(preview: Preview): Promise<void> {
     t('discussions.attachments.kinds.image'),
   );
   await preview.waitForText(t('discussions.composer.uploadFailed'));
+  await fetch(`${getMediaOrigin()}/failure`, { method: 'DELETE' });
   await preview.enterText(t('discussions.composer.reply'), 'Here is a sharper photo.');
   await preview.page.evaluate(() => (window.belfry.voiceAudio.isMicrophoneGranted = false));
   await selectMenuItem(
@@ -62,7 +71,10 @@ export async function runScenario(preview: Preview): Promise<void> {
 
   await selectMenuItem(preview, t('discussions.post.ownMenu'), t('common.edit'));
   await preview.capture('discussionsComposer-edit');
-  await preview.pressButton(t('common.save'));
+  await preview.enterText(t('discussions.composer.body'), 'One more question. '.repeat(215));
+  await preview.capture('discussionsComposer-too-long');
+  await preview.pressButton(t('common.close'));
+  await preview.pressButton(t('common.discard'));
   await preview.pressButton(t('discussions.threads.replyButton', { count: 0 }));
   await captureReply(preview);
   await captureClosedThread(preview);

@@ -1,5 +1,7 @@
 import type { Preview } from '../Preview';
+import { captureLoadStates, captureOffline } from '../steps/captureLoadStates';
 import { seedDemoCommunities } from '../steps/discussions';
+import { holdRequests } from '../steps/serverFaults';
 
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -11,12 +13,28 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.waitForText('Problem 3');
   await preview.capture('discussionsModeration-community');
 
+  await preview.setOnline(false);
   await preview.pressButton(t('discussions.moderation.review'));
+  await preview.capture('discussionsModeration-reports-offline');
+  await preview.setOnline(true);
   await preview.waitForText(t('discussions.moderation.actions.restore'));
   await preview.capture('discussionsModeration-reports');
-  await preview.selectOption(t('discussions.moderation.hiddenPosts.title'));
+  await captureOffline(preview, 'discussionsModeration-reports-stored');
+  await captureLoadStates(preview, 'discussionsModeration-hidden', () =>
+    preview.selectOption(t('discussions.moderation.hiddenPosts.title')),
+  );
+  await preview.waitForText('Deals4Students');
   await preview.capture('discussionsModeration-hidden');
   await preview.pressButton(t('discussions.moderation.openThread'));
   await preview.pressButton(t('discussions.post.menu', { name: 'Deals4Students' }));
   await preview.capture('discussionsModeration-thread');
+  await preview.page.keyboard.press('Escape');
+  await preview.pressButton(t('common.back'));
+
+  const releaseRequests = await holdRequests(preview, 'functions');
+  await preview.pressButton(t('discussions.moderation.actions.restore'));
+  await preview.capture('discussionsModeration-restoring');
+  releaseRequests();
+  await preview.waitForText(t('discussions.moderation.hiddenPosts.emptyTitle'));
+  await preview.capture('discussionsModeration-hidden-empty');
 }

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import type { LinkState } from '../../../extension/src/linkState';
 import {
@@ -7,6 +7,7 @@ import {
   requestCode,
   waitForState,
 } from '../../extension/ExtensionBrowser';
+import { getRelayUrl } from '../../extension/getRelayUrl';
 import { PhoneClient } from '../../extension/PhoneClient';
 import { startSignInSite } from '../../extension/startSignInSite';
 import type { Preview } from '../Preview';
@@ -33,6 +34,19 @@ async function captureStates(
   await phone.approveRequest('482913');
   await captureState(popup, 'filled');
 
+  await phone.resetThrottle();
+  popup = await browser.openPopup();
+  await requestCode(popup);
+  await phone.declineRequest();
+  await captureState(popup, 'declined');
+  await popup.locator('button.primary').click();
+  await waitForState(popup, 'ready');
+  await backend.services.firestore
+    .doc(`pairedBrowsers/${phone.browser.id}`)
+    .update({ lastRequestAt: Date.now() });
+  await popup.locator('button.primary').click();
+  await captureState(popup, 'throttled');
+
   await phone.sendCode('482913', null);
   popup = await captureState(await browser.openPopup(), 'code');
   await phone.expirePlan();
@@ -41,7 +55,14 @@ async function captureStates(
   await phone.revokeBrowser();
   await phone.close();
   await captureState(await browser.openPopup(), 'revoked');
-  await browser.page.context().setOffline(true);
+
+  const context = browser.page.context();
+  const { promise: heldRoute, resolve: holdRoute } = Promise.withResolvers<Route>();
+  await context.route(getRelayUrl(backend.environment), holdRoute, { times: 1 });
+  popup = await captureState(await browser.openPopup(), 'loading');
+  await (await heldRoute).fulfill({ status: 500 });
+  await captureState(popup, 'error');
+  await context.setOffline(true);
   await captureState(await browser.openPopup(), 'offline');
 }
 

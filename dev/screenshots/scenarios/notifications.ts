@@ -2,6 +2,7 @@ import type { PushPayload, StoredNotification } from '@belfry/core/model/push';
 import { HOUR_MS } from '@belfry/core/time/durations';
 
 import type { Preview } from '../Preview';
+import { captureLoadStates, captureOffline } from '../steps/captureLoadStates';
 
 const UNREAD_COUNT = 2;
 
@@ -29,12 +30,24 @@ const PAYLOADS: PushPayload[] = [
   },
 ];
 
+/** Home has already loaded and stored the notifications. */
+async function restartWithoutSnapshots({ page }: Preview): Promise<void> {
+  await page.evaluate(() => {
+    const snapshotKeys = Object.keys(localStorage).filter((key) => key.includes('snapshots'));
+    for (const key of snapshotKeys) localStorage.removeItem(key);
+  });
+  await page.reload();
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const { t, backend } = preview;
   const userId = await preview.signIn();
   await preview.skipOnboarding();
-  await preview.openTab('Discuss');
-  await preview.pressButton(t('notifications.title'));
+  await captureLoadStates(preview, 'notifications', async () => {
+    await restartWithoutSnapshots(preview);
+    await preview.openTab('Discuss');
+    await preview.pressButton(t('notifications.title'));
+  });
   await preview.waitForText(t('notifications.empty.title'));
   await preview.capture('notifications-empty');
 
@@ -47,6 +60,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   }
   await preview.waitForText('Demo Technical University');
   await preview.capture('notifications-list');
+  await captureOffline(preview, 'notifications-stored');
   await preview.pressButton(t('common.back'));
   await preview.capture('notifications-unread-mark');
 }

@@ -42,12 +42,3 @@ export async function seedDemoCommunities(
   }
   return communities;
 }
-
-export async function selectMenuItem(
-  preview: Preview,
-  menuLabel: string,
-  itemLabel: string,
-): Promise<void> {
-  await preview.pressButton(menuLabel);
-  await preview.page.getByRole('menuitem', { name: itemLabel }).click();
-}
