@@ -48,7 +48,7 @@ export function StoreOffers({ billing, checkout }: StoreOffersProps): ReactNode 
   const getOfferProps = (product: Product): OfferProps => ({
     product,
     isPurchasing: checkout.runningRequest === product.id,
-    onPurchase: () => checkout.start(billing, product.id),
+    onPurchase: () => checkout.startRequest(billing, product.id),
   });
   const packs = products.filter(({ id }) => PRODUCT_CONTENTS[id].plan === null);
   return (
@@ -76,7 +76,7 @@ export function StoreOffers({ billing, checkout }: StoreOffersProps): ReactNode 
         variant="secondary"
         label={t('billing.restore')}
         isLoading={checkout.runningRequest === 'restore'}
-        onPress={() => checkout.start(billing, 'restore')}
+        onPress={() => checkout.startRequest(billing, 'restore')}
       />
     </>
   );

@@ -10,7 +10,7 @@ type StoreRequest = ProductId | 'restore';
 
 export interface Checkout {
   /** Ignored while another request is running. */
-  start: (billing: Billing, request: StoreRequest) => void;
+  startRequest: (billing: Billing, request: StoreRequest) => void;
   runningRequest: StoreRequest | null;
   outcome: StoreOutcome | null;
   dismissOutcome: () => void;
@@ -30,7 +30,7 @@ export function useCheckout(): Checkout {
     );
   });
   return {
-    start: run,
+    startRequest: run,
     runningRequest: isRunning ? lastRequest : null,
     outcome,
     dismissOutcome: () => setOutcome(null),

@@ -91,6 +91,18 @@ describe('New job', () => {
     });
   });
 
+  it('warns that signing out discards a draft', async () => {
+    const { phone } = await launchBot();
+    await chooseGroup();
+    await pressButton('Save as draft');
+    await restartApp(phone);
+    await pressButton('Settings');
+
+    await pressButton(/Sign out/);
+
+    expect(await screen.findByText(/1 draft of a registration will be lost/)).toBeOnTheScreen();
+  });
+
   it('reserves one credit when the student submits again after a lost response', async () => {
     const { student, phone } = await launchBot({ credits: 2 });
     await chooseGroup();

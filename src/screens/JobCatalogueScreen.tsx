@@ -1,5 +1,4 @@
 import type { CatalogueCourse } from '@belfry/core/model/catalogue';
-import { matchesSearch } from '@belfry/core/text/matchesSearch';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import type { ScreenProps } from '../navigation/types';
 import { useCourseSearch } from '../registration/catalogue/catalogueQueries';
 import { CatalogueQueryState } from '../registration/catalogue/CatalogueQueryState';
 import { CourseSection } from '../registration/catalogue/CourseSection';
+import { matchesCourse } from '../registration/catalogue/matchesCourse';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -24,7 +24,7 @@ export function JobCatalogueScreen({ navigation, route }: ScreenProps<'JobCatalo
   const isSearching = query !== '' && query === submittedQuery;
   const search = useCourseSearch(connectionId, isSearching ? query : '');
   const courses = (search.data ?? []).filter(
-    ({ code, title }) => isSearching || matchesSearch(`${code} ${title}`, query),
+    (course) => isSearching || matchesCourse(course, query),
   );
   const isEmpty = search.data?.length === 0;
   const submitQuery = (): void => setSubmittedQuery(query);

@@ -12,6 +12,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { ScrollScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StackHeader } from '../ui/StackHeader';
+import { showToast } from '../ui/toast';
+import { useAsyncAction } from '../ui/useAsyncAction';
 
 export function JobTargetsScreen({ navigation, route }: ScreenProps<'JobTargets'>): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +21,16 @@ export function JobTargetsScreen({ navigation, route }: ScreenProps<'JobTargets'
   const [kind, setKind] = useState(route.params.kind);
   const formatter = useConnectionFormatter(connectionId);
   const targets = useTargets(connectionId, course, kind);
+  const refresh = useAsyncAction(async () => {
+    const { isError } = await targets.refetch();
+    if (isError) showToast(t('registration.catalogue.unavailableMessage'));
+  });
 
   return (
-    <ScrollScreen header={<StackHeader title={course.title} />}>
+    <ScrollScreen
+      header={<StackHeader title={course.title} />}
+      refresh={{ isRefreshing: refresh.isRunning, onRefresh: refresh.run }}
+    >
       <KindControl connectionId={connectionId} value={kind} onChange={setKind} />
       <CatalogueQueryState connectionId={connectionId} query={targets} />
       {targets.data?.length === 0 && (

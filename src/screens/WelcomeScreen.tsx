@@ -45,30 +45,30 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             <Text color="onGradientSecondary">{t('account.welcome.subtitle')}</Text>
           </View>
           <WelcomeIllustration />
-          <View style={[styles.group, styles.actions]}>
-            {platformSignIn.errorMessage !== null && (
-              <Banner tone="danger" message={platformSignIn.errorMessage} />
-            )}
-            <Button
-              variant="white"
-              icon={`logo-${provider}`}
-              label={t(`account.continueWith.${provider}`)}
-              isLoading={platformSignIn.isRunning}
-              onPress={platformSignIn.run}
-            />
-            <Button
-              variant="onGradient"
-              icon="mail-outline"
-              label={t('account.continueWith.email')}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-            <Touchable style={styles.link} onPress={() => navigation.navigate('Authenticator')}>
-              <Text variant="row" color="onGradient" align="center">
-                {t('account.welcome.authenticator')}
-              </Text>
-            </Touchable>
-          </View>
         </ScrollView>
+        <View style={[styles.group, styles.actions]}>
+          {platformSignIn.errorMessage !== null && (
+            <Banner tone="danger" message={platformSignIn.errorMessage} />
+          )}
+          <Button
+            variant="white"
+            icon={`logo-${provider}`}
+            label={t(`account.continueWith.${provider}`)}
+            isLoading={platformSignIn.isRunning}
+            onPress={platformSignIn.run}
+          />
+          <Button
+            variant="onGradient"
+            icon="mail-outline"
+            label={t('account.continueWith.email')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Touchable style={styles.link} onPress={() => navigation.navigate('Authenticator')}>
+            <Text variant="row" color="onGradient" align="center">
+              {t('account.welcome.authenticator')}
+            </Text>
+          </Touchable>
+        </View>
       </SafeAreaView>
     </LinearGradient>
   );
@@ -76,14 +76,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.section,
-    padding: SPACING.section,
-    paddingBottom: SPACING.small,
-  },
+  content: { flexGrow: 1, gap: SPACING.section, padding: SPACING.section, paddingBottom: 0 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   group: { gap: 10 },
-  actions: { marginTop: 'auto' },
+  actions: { paddingHorizontal: SPACING.section, paddingVertical: SPACING.small },
   link: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

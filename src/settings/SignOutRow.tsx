@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { signOut } from '../account/session';
 import { useDraftCount } from '../discussions/composer/drafts';
+import { useDrafts } from '../registration/form/drafts';
 import { useJobs } from '../registration/jobs';
 import { getDeviceId } from '../registration/local/deviceId';
 import { useAccount, useDevice } from '../services/scopes';
@@ -17,6 +18,7 @@ function useSignOutWarnings(): string[] {
   const { device, outbox } = useAccount();
   const changeCount = useStore(outbox.store, ({ records }) => records.size);
   const draftCount = useDraftCount();
+  const jobDraftCount = useDrafts().length;
   const jobCount = useJobs().filter(
     (job) => isJobOpen(job) && job.mode === 'local' && job.deviceId === getDeviceId(device),
   ).length;
@@ -24,6 +26,7 @@ function useSignOutWarnings(): string[] {
   const warnings: string[] = [];
   if (changeCount > 0) warnings.push(t('settings.signOut.unsynced', { count: changeCount }));
   if (draftCount > 0) warnings.push(t('settings.signOut.drafts', { count: draftCount }));
+  if (jobDraftCount > 0) warnings.push(t('settings.signOut.jobDrafts', { count: jobDraftCount }));
   if (jobCount > 0) warnings.push(t('settings.signOut.localJobs', { count: jobCount }));
   return warnings;
 }

@@ -73,8 +73,9 @@ export const registrationForm: typeof english = {
     studyCodeHint:
       'Nur bei mehreren Studien, zum Beispiel 033 534. Ohne Angabe gilt die Vorauswahl des Portals.',
     pin: 'Anmelde-PIN',
-    linkedSection:
-      'Dieser Kursteil ist mit einem anderen verknüpft, etwa einem Labor. Plane beide für dieselbe Zeit und denselben Modus, sonst lehnt das Portal ab.',
+    linkedSection: 'Dieser Kursteil ist mit einem anderen verknüpft, etwa einem Labor.',
+    linkedSectionDetail:
+      'Plane beide für dieselbe Zeit und denselben Modus, sonst lehnt das Portal ab.',
     pinHint:
       'Von deiner Studienberatung. Bis zum Ende des Auftrags verschlüsselt gespeichert, nie im Entwurf.',
     submit_one: 'Für {{count}} Credit planen',

@@ -134,6 +134,8 @@ export const settings: typeof english = {
     unsynced_other: '{{count}} Änderungen sind noch nicht synchronisiert und gehen verloren.',
     drafts_one: '{{count}} Beitragsentwurf ist noch nicht gesendet und geht verloren.',
     drafts_other: '{{count}} Beitragsentwürfe sind noch nicht gesendet und gehen verloren.',
+    jobDrafts_one: '{{count}} Entwurf für eine Anmeldung geht verloren.',
+    jobDrafts_other: '{{count}} Entwürfe für Anmeldungen gehen verloren.',
     localJobs_one:
       'Eine Anmeldung im lokalen Modus braucht dieses Handy und läuft nicht, solange du abgemeldet bist.',
     localJobs_other:

@@ -72,8 +72,8 @@ export const registrationForm = {
     studyCodeHint:
       'Only if you’re in more than one, for example 033 534. Left empty, the portal’s default is used.',
     pin: 'Registration PIN',
-    linkedSection:
-      'This section is linked to another one, such as a lab. Schedule both for the same time and mode, or the portal refuses it.',
+    linkedSection: 'This section is linked to another one, such as a lab.',
+    linkedSectionDetail: 'Schedule both for the same time and mode, or the portal refuses it.',
     pinHint: 'From your advisor. Stored encrypted until the job ends, and never in a draft.',
     submit_one: 'Schedule for {{count}} credit',
     submit_other: 'Schedule for {{count}} credits',

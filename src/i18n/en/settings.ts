@@ -135,6 +135,8 @@ export const settings = {
     unsynced_other: '{{count}} changes haven’t synced yet and will be lost.',
     drafts_one: '{{count}} draft of a post hasn’t been sent and will be lost.',
     drafts_other: '{{count}} drafts of posts haven’t been sent and will be lost.',
+    jobDrafts_one: '{{count}} draft of a registration will be lost.',
+    jobDrafts_other: '{{count}} drafts of registrations will be lost.',
     localJobs_one:
       'A Local Mode registration needs this phone and won’t run while you’re signed out.',
     localJobs_other:

@@ -1,10 +1,10 @@
 import type { RegistrationJob } from '@belfry/core/model/job';
-import { isJobOpen } from '@belfry/core/registration/jobStates';
 import { PREPARATION_LEAD_MS } from '@belfry/core/registration/timeline';
 import { SECOND_MS } from '@belfry/core/time/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -64,18 +64,27 @@ function Countdown({ job }: { job: RegistrationJob }): ReactNode {
   );
 }
 
+function JobRing({ job }: { job: RegistrationJob }): ReactNode {
+  const { colors } = useTheme();
+  const { state } = job;
+  if (state === 'scheduled' || state === 'preparing') return <Countdown job={job} />;
+  return (
+    <StateRing state={state} fraction={state === 'succeeded' ? 1 : 0}>
+      {state === 'running' ? (
+        <ActivityIndicator size={44} color={colors.brass} style={styles.spinner} />
+      ) : (
+        <Icon name={STATE_APPEARANCES[state].icon} size={60} color="onGradient" />
+      )}
+    </StateRing>
+  );
+}
+
 export function JobHero({ job }: { job: RegistrationJob }): ReactNode {
   const formatter = useConnectionFormatter(job.connectionId);
   const nowMs = useNowMs();
   return (
     <GradientPanel style={styles.panel}>
-      {isJobOpen(job) ? (
-        <Countdown job={job} />
-      ) : (
-        <StateRing state={job.state} fraction={job.state === 'succeeded' ? 1 : 0}>
-          <Icon name={STATE_APPEARANCES[job.state].icon} size={60} color="onGradient" />
-        </StateRing>
-      )}
+      <JobRing job={job} />
       <Text
         role="heading"
         variant="cardTitle"
@@ -94,5 +103,6 @@ export function JobHero({ job }: { job: RegistrationJob }): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', paddingHorizontal: SPACING.section, paddingBottom: 20 },
+  spinner: { margin: SPACING.small },
   title: { marginTop: SPACING.card },
 });

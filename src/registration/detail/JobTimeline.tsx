@@ -79,18 +79,22 @@ export function JobTimeline({ job }: { job: RegistrationJob }): ReactNode {
               {!isLast && <View style={styles.line} />}
             </View>
             <View style={[styles.texts, !isLast && styles.spaced]}>
-              <Text variant="row">{title}</Text>
+              <View style={styles.heading}>
+                <Text variant="row" style={styles.title}>
+                  {title}
+                </Text>
+                {time !== undefined && (
+                  <Text variant="monoSmall" color="textSecondary" style={styles.time}>
+                    {time}
+                  </Text>
+                )}
+              </View>
               {detail ? (
                 <Text variant="secondary" color="textSecondary">
                   {detail}
                 </Text>
               ) : null}
             </View>
-            {time !== undefined && (
-              <Text variant="monoSmall" color="textSecondary" style={styles.time}>
-                {time}
-              </Text>
-            )}
           </View>
         );
       })}
@@ -114,5 +118,7 @@ const useStyles = createStyles(({ colors }) => ({
   active: { borderWidth: 2, borderColor: colors.primary },
   texts: { flex: 1, paddingTop: 2 },
   spaced: { paddingBottom: SPACING.gap },
-  time: { paddingTop: SPACING.tiny },
+  heading: { flexDirection: 'row', gap: SPACING.gap },
+  title: { flex: 1 },
+  time: { paddingTop: 2 },
 }));

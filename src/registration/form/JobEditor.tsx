@@ -63,6 +63,8 @@ export function JobEditor({
   }, [submission.isScheduled, isFocused]);
 
   function closeEditor(): void {
+    // A button can be tapped again while the screen slides down.
+    if (!navigation.isFocused()) return;
     guard.allowLeaving();
     navigation.goBack();
   }

@@ -46,7 +46,12 @@ export function RequiredInputFields({ form }: { form: JobForm }): ReactNode {
   return (
     <>
       {target.requiresLinkedSection && (
-        <Banner tone="warning" icon="link-outline" message={t('registration.form.linkedSection')} />
+        <Banner
+          tone="warning"
+          icon="link-outline"
+          message={t('registration.form.linkedSection')}
+          detail={t('registration.form.linkedSectionDetail')}
+        />
       )}
       {target.slots.length > 0 && <SlotField form={form} slots={target.slots} />}
       {target.requiresPin && (

@@ -12,6 +12,7 @@ import { useIsOnline } from '../../sync/useIsOnline';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { useNowMs } from '../../ui/useNowMs';
 import type { JobForm } from './jobForm';
 import { parseRunTime } from './runTime';
@@ -33,6 +34,29 @@ function CancellationNote({ form: { control } }: { form: JobForm }): ReactNode {
         ? t('registration.form.cancelUntil', { time: formatter.formatTime(deadlineMs) })
         : t('registration.form.notCancellable')}
     </Text>
+  );
+}
+
+function ProblemBanner({ refusal }: Pick<JobSubmission, 'refusal'>): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  // Above the keyboard, a banner would leave no room for the focused field.
+  if (useIsKeyboardOpen()) return null;
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={t('registration.errors.offline')}
+      />
+    );
+  }
+  if (refusal === null) return null;
+  return (
+    <Banner
+      tone="danger"
+      message={t(`registration.errors.${refusal}`, { limit: MAX_OPEN_JOB_COUNT })}
+    />
   );
 }
 
@@ -67,19 +91,7 @@ export function ScheduleFooter({
   }
   return (
     <>
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message={t('registration.errors.offline')}
-        />
-      )}
-      {refusal !== null && (
-        <Banner
-          tone="danger"
-          message={t(`registration.errors.${refusal}`, { limit: MAX_OPEN_JOB_COUNT })}
-        />
-      )}
+      <ProblemBanner refusal={refusal} />
       <Button
         label={t('registration.form.submit', { count: JOB_CREDIT_COST })}
         disabled={!isOnline}

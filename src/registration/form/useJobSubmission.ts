@@ -1,5 +1,5 @@
-import type { ScheduleJobResponse, ScheduleRefusal } from '@belfry/core/model/jobCallables';
-import { useState } from 'react';
+import type { ScheduleRefusal } from '@belfry/core/model/jobCallables';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAccount } from '../../services/scopes';
@@ -24,20 +24,32 @@ export function useJobSubmission(form: JobForm, jobId: string): JobSubmission {
   const account = useAccount();
   const connections = getConnectionCollection(account);
   const jobExists = useJob(jobId) !== undefined;
-  const [response, setResponse] = useState<ScheduleJobResponse | null>(null);
+  const [isAccepted, setIsAccepted] = useState(false);
+  const [refusal, setRefusal] = useState<ScheduleRefusal | null>(null);
   const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+  // A refusal applies only to the values that were submitted.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => setRefusal(null),
+      }),
+    [form],
+  );
 
   async function submitInput(input: JobInput): Promise<void> {
     Keyboard.dismiss();
     // A draft outlives its connection.
     const connection = findRegistrationConnection(account, input.connectionId);
-    if (connection === undefined) return setResponse({ ok: false, refusal: 'not_connected' });
+    if (connection === undefined) return setRefusal('not_connected');
     if (!connection.automationNoticeAccepted) return setIsNoticeVisible(true);
-    setResponse(await scheduleJob(account, jobId, input));
+    const response = await scheduleJob(account, jobId, input);
+    if (response.ok) setIsAccepted(true);
+    else setRefusal(response.refusal);
   }
 
   const { run: submit, isRunning: isSubmitting } = useAsyncAction(() => {
-    setResponse(null);
+    setRefusal(null);
     return form.handleSubmit(submitInput)();
   });
 
@@ -50,8 +62,8 @@ export function useJobSubmission(form: JobForm, jobId: string): JobSubmission {
   return {
     submit,
     isSubmitting,
-    isScheduled: jobExists || response?.ok === true,
-    refusal: response?.ok === false ? response.refusal : null,
+    isScheduled: jobExists || isAccepted,
+    refusal,
     notice: {
       isVisible: isNoticeVisible,
       onConfirm: acceptNotice,
