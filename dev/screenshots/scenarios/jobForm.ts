@@ -3,6 +3,8 @@ import type { Preview } from '../Preview';
 import { connectUniversity, selectUniversity } from '../steps/connectUniversity';
 import { openTargets, pressText, submitJob } from '../steps/jobForm';
 
+const PIN = '482913';
+
 async function searchCatalogue(preview: Preview, query: string): Promise<void> {
   await preview.enterText(preview.t('registration.catalogue.search'), query);
   await pressText(preview, preview.t('registration.catalogue.searchFor', { query }));
@@ -32,6 +34,37 @@ async function captureCatalogue(preview: Preview): Promise<void> {
   await pressText(preview, 'CRN 40117');
 }
 
+async function captureLinkedSection(preview: Preview): Promise<void> {
+  await pressText(preview, 'CRN 40117');
+  await searchCatalogue(preview, 'CHEM 111');
+  await pressText(preview, 'General Chemistry');
+  await pressText(preview, 'CRN 40520');
+  await preview.waitForText(preview.t('registration.form.linkedSection'));
+  await preview.capture('jobForm-linked-section');
+}
+
+async function captureUnsupportedUniversity(preview: Preview): Promise<void> {
+  const { t, backend } = preview;
+  const institution = backend.services.firestore.doc(
+    `institutions/${backend.institutions.chicago.id}`,
+  );
+  await institution.update({ 'connectorSupports.registration': false });
+  await preview.waitForText(t('registration.list.unsupportedTitle'));
+  await preview.capture('jobForm-unsupported');
+  await institution.update({ 'connectorSupports.registration': true });
+}
+
+async function captureRefusal(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  const json = { result: { ok: false, refusal: 'conflicting_job' } };
+  await page.route('**/scheduleJob', (route) => route.fulfill({ json }));
+  await preview.enterText(t('registration.form.pin'), PIN);
+  await submitJob(preview);
+  await preview.pressButton(t('registration.form.noticeConfirm'));
+  await preview.waitForText(t('registration.errors.conflicting_job'));
+  await preview.capture('jobForm-refused');
+}
+
 async function captureSecondUniversity(preview: Preview): Promise<void> {
   const { t, backend } = preview;
   await preview.openLink('belfry://settings');
@@ -40,7 +73,7 @@ async function captureSecondUniversity(preview: Preview): Promise<void> {
   await selectUniversity(preview, 'vienna');
   await preview.pressButton(t('university.progress.finish'));
   await preview.openLink('belfry://jobs');
-  await pressText(preview, 'Earthquakes');
+  await pressText(preview, 'General Chemistry');
   await preview.pressButton(new RegExp(backend.institutions.chicago.name));
   await preview.capture('jobForm-university-picker');
   await pressText(preview, backend.institutions.vienna.name);
@@ -52,7 +85,7 @@ async function captureSecondUniversity(preview: Preview): Promise<void> {
 /** The form on Banner, in another time zone than the phone's, and its problem states. */
 export async function runScenario(preview: Preview): Promise<void> {
   const { t, backend } = preview;
-  backend.simulators.banner.getStudent(PORTAL_LOGIN.username).pin = '482913';
+  backend.simulators.banner.getStudent(PORTAL_LOGIN.username).pin = PIN;
   const userId = await preview.signIn({ credits: 1 });
   await preview.skipOnboarding();
   await pressText(preview, t('registration.title'));
@@ -60,10 +93,13 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.pressButton(t('registration.list.connect'));
   await connectUniversity(preview, 'chicago');
   await pressText(preview, t('registration.title'));
+  await captureUnsupportedUniversity(preview);
   await preview.pressButton(t('registration.form.title'));
   await captureCatalogue(preview);
+  await captureLinkedSection(preview);
   await submitJob(preview);
   await preview.capture('jobForm-pin-required');
+  await captureRefusal(preview);
 
   await pressText(preview, t('registration.form.date'));
   await preview.enterText('YYYY-MM-DD', '2030-11-03');

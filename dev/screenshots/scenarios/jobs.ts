@@ -1,23 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@belfry/core/time/durations';
 
-import { queryOpenJobs } from '../../../functions/src/registration/jobQueries';
-import { advanceJob } from '../../backend/advanceJob';
-import { runScheduledFunction } from '../../backend/runScheduledFunction';
 import { TISS_DEMO_TARGETS } from '../../simulators/tiss/demoTargets';
 import type { Preview } from '../Preview';
+import { advanceOpenJob } from '../steps/advanceOpenJob';
+import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
 import { openTargets, pressText, submitJob, waitForJobDetail } from '../steps/jobForm';
-
-async function advanceOpenJob(
-  { backend }: Preview,
-  userId: string,
-  leadTimeMs: number,
-): Promise<void> {
-  const { services, simulators, environment } = backend;
-  const { docs } = await queryOpenJobs(services.firestore).where('userId', '==', userId).get();
-  await advanceJob(services, { tiss: simulators.tiss }, { jobId: docs[0]?.id, leadTimeMs });
-  await runScheduledFunction(environment, 'dispatchDueJobs');
-}
 
 async function captureNewJob(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -25,7 +13,9 @@ async function captureNewJob(preview: Preview): Promise<void> {
   await preview.capture('jobs-new-empty');
   await preview.pressButton(t('registration.readiness.allow'));
   await preview.capture('jobs-server-access');
-  await preview.pressButton(t('registration.access.allow'));
+  await capturePending(preview, 'jobs-server-access-submitting', 'functions', () =>
+    preview.pressButton(t('registration.access.allow')),
+  );
   await preview.waitForText(t('registration.access.allowed'));
   await preview.findText(t('registration.access.allowed')).waitFor({ state: 'hidden' });
 
@@ -40,7 +30,9 @@ async function captureNewJob(preview: Preview): Promise<void> {
   await preview.capture('jobs-new');
   await submitJob(preview);
   await preview.capture('jobs-automation-notice');
-  await preview.pressButton(t('registration.form.noticeConfirm'));
+  await capturePending(preview, 'jobs-new-submitting', 'functions', () =>
+    preview.pressButton(t('registration.form.noticeConfirm')),
+  );
 }
 
 async function captureServerRun(preview: Preview, userId: string): Promise<void> {
@@ -90,6 +82,9 @@ async function captureList(preview: Preview): Promise<void> {
   await waitForJobDetail(preview);
   await preview.pressButton(t('common.back'));
   await preview.capture('jobs-list');
+  await preview.setOnline(false);
+  await preview.capture('jobs-list-offline');
+  await preview.setOnline(true);
   await preview.pressButton(t('common.back'));
   await preview.capture('jobs-home-card');
 }
@@ -101,7 +96,9 @@ async function captureWarnings(preview: Preview): Promise<void> {
   await preview.capture('jobs-server-access-allowed');
   await preview.pressButton(t('registration.access.revoke'));
   await preview.capture('jobs-revoke');
-  await preview.pressButton(t('registration.access.confirm'));
+  await capturePending(preview, 'jobs-revoking', 'functions', () =>
+    preview.pressButton(t('registration.access.confirm')),
+  );
   await preview.waitForText(t('registration.access.revoked'));
   await preview.pressButton(t('common.close'));
   await preview.findText(t('registration.access.revoked')).waitFor({ state: 'hidden' });
@@ -110,6 +107,8 @@ async function captureWarnings(preview: Preview): Promise<void> {
   });
   await pressText(preview, 'Written exam');
   await preview.capture('jobs-warnings');
+  await preview.pressButton(t('common.back'));
+  await preview.capture('jobs-list-warnings');
   await preview.openLink('belfry://jobs/unknown');
   await preview.waitForText(t('registration.detail.missingTitle'));
   await preview.capture('jobs-not-found');

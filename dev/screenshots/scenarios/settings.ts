@@ -1,4 +1,5 @@
 import type { Preview } from '../Preview';
+import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
 
 async function captureScreen(preview: Preview, rowText: string, name: string): Promise<void> {
@@ -20,10 +21,17 @@ async function captureDeletion(preview: Preview): Promise<void> {
   const { t } = preview;
   await captureScreen(preview, t('settings.deletion.title'), 'delete');
   await preview.pressButton(t('common.continue'));
-  await preview.enterText(t('account.password'), 'wrong-password');
-  await preview.pressButton(t('settings.deletion.submit'));
-  await preview.waitForText(t('account.errors.wrongPassword'));
   await preview.capture('settings-delete-confirm');
+  await preview.enterText(t('account.password'), 'wrong-password');
+  await capturePending(preview, 'settings-delete-submitting', 'auth', () =>
+    preview.pressButton(t('settings.deletion.submit')),
+  );
+  await preview.waitForText(t('account.errors.wrongPassword'));
+  await preview.capture('settings-delete-failed');
+  await preview.setOnline(false);
+  await preview.pressButton(t('settings.deletion.submit'));
+  await preview.capture('settings-delete-offline');
+  await preview.setOnline(true);
   await preview.pressButton(t('common.back'));
   await preview.pressButton(t('common.back'));
 }
@@ -45,7 +53,13 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.openLink('belfry://settings');
   await preview.capture('settings-top');
   await captureScreen(preview, '@belfry.test', 'name');
+  await preview.enterText(t('account.name'), ' ');
+  await preview.pressButton(t('common.save'));
+  await preview.capture('settings-name-invalid');
   await preview.pressButton(t('common.close'));
+  await preview.pressButton(t('common.discard'));
+  await captureScreen(preview, t('settings.language'), 'language');
+  await preview.selectOption(t('settings.system'));
   await captureAbout(preview);
   await captureDeletion(preview);
   await preview.capture('settings-bottom');
@@ -54,6 +68,8 @@ export async function runScenario(preview: Preview): Promise<void> {
   await captureScreen(preview, t('settings.notifications.title'), 'notifications');
   await preview.setOnline(false);
   await page.getByRole('switch').first().click();
+  await preview.findText(t('settings.notifications.delivery')).scrollIntoViewIfNeeded();
+  await preview.capture('settings-notifications-offline');
   await preview.pressButton(t('common.back'));
   await captureScreen(preview, t('settings.signOut.action'), 'sign-out');
   await preview.pressButton(t('settings.signOut.confirmAnyway'));

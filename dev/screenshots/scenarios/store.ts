@@ -3,6 +3,8 @@ import { HOUR_MS } from '@belfry/core/time/durations';
 import { addLedgerEntry } from '../../../functions/src/billing/addLedgerEntry';
 import type { FakeBilling } from '../../fakes/fakeBilling';
 import type { Preview } from '../Preview';
+import { capturePending } from '../steps/capturePending';
+import { refuseFirestoreAccess } from '../steps/serverFaults';
 
 async function configureBilling(
   { page }: Preview,
@@ -32,7 +34,7 @@ async function addRefundedJob({ backend }: Preview, userId: string): Promise<voi
 
 async function captureRefusals(preview: Preview): Promise<void> {
   const { t } = preview;
-  for (const purchaseStatus of ['cancelled', 'failed'] as const) {
+  for (const purchaseStatus of ['cancelled', 'failed', 'pending'] as const) {
     await configureBilling(preview, { purchaseStatus });
     await preview.pressButton(t('billing.subscribe', { name: 'Pro' }));
     await preview.capture(`store-${purchaseStatus}`);
@@ -42,20 +44,69 @@ async function captureRefusals(preview: Preview): Promise<void> {
   await preview.capture('store-nothing-to-restore');
 }
 
+async function captureProductRequest(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  const request = await page.evaluateHandle(() => {
+    const billing = window.belfry.billing as FakeBilling;
+    const { promise, reject } = Promise.withResolvers<never>();
+    const { getProducts } = billing;
+    billing.getProducts = () => promise;
+    return { billing, getProducts, reject };
+  });
+  await preview.openLink('belfry://store');
+  await preview.capture('store-loading');
+  await request.evaluate(({ billing, getProducts, reject }) => {
+    billing.getProducts = getProducts;
+    reject(new Error('The store is unavailable'));
+  });
+  await preview.waitForText(t('common.errors.unexpectedTitle'));
+  await preview.capture('store-load-failed');
+  await preview.setOnline(false);
+  await preview.capture('store-offline');
+  await preview.setOnline(true);
+}
+
+async function captureEmptyHistory(preview: Preview): Promise<void> {
+  const { t } = preview;
+  const restoreAccess = await refuseFirestoreAccess(preview);
+  await capturePending(preview, 'store-history-loading', 'firestore', () =>
+    preview.pressButton(t('billing.history.open')),
+  );
+  await preview.waitForText(t('common.errors.unexpectedTitle'));
+  await preview.capture('store-history-failed');
+  await restoreAccess();
+  await preview.setOnline(false);
+  await preview.capture('store-history-offline');
+  await preview.setOnline(true);
+  await preview.waitForText(t('billing.history.emptyTitle'));
+  await preview.capture('store-history-empty');
+  await preview.pressButton(t('common.back'));
+}
+
+async function captureRedemptions(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  await capturePending(preview, 'store-restoring', 'functions', () =>
+    preview.pressButton(t('billing.restore')),
+  );
+  await preview.waitForText(t('billing.outcomes.restored.message'));
+  await preview.capture('store-restored');
+
+  await page.route('**/redeemReceipt', (route) => route.abort());
+  await capturePending(preview, 'store-purchasing', 'functions', () =>
+    preview.findText(t('billing.packs.jobs', { count: 3 })).click(),
+  );
+  await preview.waitForText(t('billing.outcomes.undelivered.message'));
+  await preview.capture('store-undelivered');
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const { t, page } = preview;
   const userId = await preview.signIn();
   await preview.skipOnboarding();
-  await preview.setOnline(false);
-  await preview.openLink('belfry://store');
-  await preview.capture('store-offline');
-  await preview.setOnline(true);
+  await captureProductRequest(preview);
   await preview.waitForText(t('billing.packs.title'));
   await preview.capture('store-free');
-  await preview.pressButton(t('billing.history.open'));
-  await preview.waitForText(t('billing.history.emptyTitle'));
-  await preview.capture('store-history-empty');
-  await preview.pressButton(t('common.back'));
+  await captureEmptyHistory(preview);
 
   await captureRefusals(preview);
   await configureBilling(preview, { purchaseStatus: 'purchased' });
@@ -70,10 +121,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.capture('store-history');
   await preview.pressButton(t('common.back'));
 
-  // A request that is never answered keeps the purchase running.
-  await page.route('**/redeemReceipt', () => {});
-  await preview.findText(t('billing.packs.jobs', { count: 3 })).click();
-  await preview.capture('store-purchasing');
+  await captureRedemptions(preview);
 
   await preview.pressButton(t('common.back'));
   await page.evaluate(() => (window.belfry.billing = null));
