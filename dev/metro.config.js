@@ -1,11 +1,3 @@
-const path = require('node:path');
+const { createMetroConfig } = require('./createMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-const releaseConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.resolveRequest = releaseConfig.resolver.resolveRequest;
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

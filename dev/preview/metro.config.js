@@ -1,8 +1,3 @@
-const path = require('node:path');
+const { createMetroConfig } = require('../createMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  watchFolders: [path.resolve(__dirname, '../..')],
-};
+module.exports = createMetroConfig(__dirname);
