@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { createStyles } from '../theme/createStyles';
-import { RADIUS } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
@@ -28,6 +28,7 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const isKeyboardOpen = useIsKeyboardOpen();
+  const maxWidth = useWindowDimensions().width - 2 * SPACING.screen;
   useKeyboardDismissal(isOpen);
 
   // Paper's handler does not consume Back, which would also close the screen.
@@ -66,6 +67,9 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
         <Menu.Item
           key={label}
           title={label}
+          style={{ maxWidth }}
+          containerStyle={styles.item}
+          contentStyle={[styles.itemContent, { maxWidth }]}
           titleStyle={isDestructive && styles.destructive}
           leadingIcon={() => (
             <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'textSecondary'} />
@@ -82,5 +86,7 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
 
 const useStyles = createStyles(({ colors }) => ({
   menu: { borderRadius: RADIUS.button, borderWidth: 1, borderColor: colors.border },
+  item: { alignItems: 'center' },
+  itemContent: { flexShrink: 1 },
   destructive: { color: colors.danger },
 }));
