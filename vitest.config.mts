@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 /** These mock a module or rely on a module's hooks. Other files share a process, which is faster. */
-const ISOLATED_TESTS = ['test/rules/*.test.ts', 'src/account/*.test.ts'];
+const ISOLATED_TESTS = ['test/rules/*.test.ts', 'src/account/*.test.ts', 'src/platform/*.test.ts'];
 const CLIENT_TESTS = ['src/**/*.test.ts', 'extension/**/*.test.ts'];
 
 /** The Firestore emulator sometimes corrupts a client's listen stream; see docs/testing.md. */

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { onAuthStateChanged } from 'firebase/auth';
 import type { i18n } from 'i18next';
 
-import { closeAccount, getSessionStore, restoreAccount } from '../account/session';
+import { getSessionStore, restoreAccount } from '../account/session';
+import { startSignInWatch } from '../account/startSignInWatch';
 import { combineUnsubscribes } from '../services/combineUnsubscribes';
 import { runInBackground } from '../services/runInBackground';
 import type { AccountScope, DeviceScope } from '../services/scopes';
@@ -46,11 +46,7 @@ export function startDeviceTasks(device: DeviceScope): Unsubscribe {
       stopAccountTasks();
       stopAccountTasks = startAccountTasks(account);
     }),
-    // Firebase ends the sign-in when the password is changed or the account is deleted elsewhere.
-    onAuthStateChanged(firebase.auth, (user) => {
-      if (user !== null) return;
-      runInBackground(logger, 'Closing the account', closeAccount(device, { keepsStorage: true }));
-    }),
+    startSignInWatch(device),
     getDeviceSettingsStore(device).subscribe(applyLanguage),
     locale.subscribe(applyLanguage),
     appState.subscribe(({ status }) => focusManager.setFocused(status === 'active')),

@@ -8,7 +8,6 @@ import { listConnectedPortals } from './connectedPortal';
 import { getConnectionCollection, listConnections } from './connectionCollection';
 import { startImportScheduler } from './imports/startImportScheduler';
 import { getLocalStateStore } from './sessions/portalStates';
-import { removeSessionKey } from './sessions/sessionKey';
 import { cancelSilentSignIn } from './sessions/silentSignIn';
 import { readStoredSession } from './sessions/storedSessions';
 
@@ -29,7 +28,7 @@ function watchRemovedConnections(account: AccountScope): Unsubscribe {
 
 function openSessions(account: AccountScope): Unsubscribe {
   const { browserCookies, logger } = account.services;
-  account.signOutHandlers.push(browserCookies.clearCookies, () => removeSessionKey(account));
+  account.signOutHandlers.push(browserCookies.clearCookies);
   // Reading removes a session that can no longer be decrypted, so that the app asks for a sign-in.
   for (const target of listConnections(account).flatMap(listConnectedPortals)) {
     runInBackground(logger, 'Reading a session', readStoredSession(account, target));
