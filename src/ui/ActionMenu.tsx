@@ -84,8 +84,14 @@ export function ActionMenu({ actions, ...buttonProps }: ActionMenuProps): ReactN
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  menu: { borderRadius: RADIUS.button, borderWidth: 1, borderColor: colors.border },
+const useStyles = createStyles(({ colors, dark }) => ({
+  menu: {
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    // A shadow does not show on a dark card.
+    backgroundColor: dark ? colors.surfaceInset : colors.surface,
+  },
   item: { alignItems: 'center' },
   itemContent: { flexShrink: 1 },
   destructive: { color: colors.danger },
