@@ -16,6 +16,7 @@ import {
 } from '../eventText';
 import { useEventPalette } from '../useEventPalette';
 import { EventBlockText } from './EventBlockText';
+import { useGridFontSize } from './gridMetrics';
 
 interface EventBlockProps {
   event: CalendarEvent;
@@ -27,6 +28,7 @@ export function EventBlock({ event, frame }: EventBlockProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { container, text } = useEventPalette(event);
+  const hasTextWidth = frame.width >= useGridFontSize();
   const verticalSlop = Math.max(0, (TOUCH_TARGET_SIZE - frame.height) / 2);
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function EventBlock({ event, frame }: EventBlockProps): ReactNode {
       {event.cancelled && (
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: text }]} />
       )}
-      <EventBlockText event={event} size={frame} color={text} />
+      {hasTextWidth && <EventBlockText event={event} size={frame} color={text} />}
     </Touchable>
   );
 }
