@@ -4,9 +4,11 @@ import { DAY_MS, SECOND_MS } from '@belfry/core/time/durations';
 import { TISS_DEMO_TARGETS } from '../../simulators/tiss/demoTargets';
 import type { Preview } from '../Preview';
 import { advanceOpenJob } from '../steps/advanceOpenJob';
+import { captureOffline } from '../steps/captureLoadStates';
 import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
 import { openTargets, pressText, submitJob, waitForJobDetail } from '../steps/jobForm';
+import { waitForEmptyOutbox } from '../steps/waitForEmptyOutbox';
 
 async function updateShownJob(
   { backend, page }: Preview,
@@ -18,9 +20,7 @@ async function updateShownJob(
 
 async function captureScheduledJob(preview: Preview): Promise<void> {
   const { t, backend } = preview;
-  await preview.setOnline(false);
-  await preview.capture('jobDetail-local-offline');
-  await preview.setOnline(true);
+  await captureOffline(preview, 'jobDetail-local-offline');
   await updateShownJob(preview, { deviceId: 'other-phone' });
   await preview.waitForText(t('registration.readiness.otherPhone'));
   await preview.capture('jobDetail-other-phone');
@@ -54,14 +54,12 @@ async function captureRetries(preview: Preview, userId: string): Promise<void> {
   await preview.capture('jobDetail-running-timeline');
   await preview.waitForText(t('registration.detail.scheduleAgain'));
 
+  await waitForEmptyOutbox(preview);
   const result = { reason: 'pin_unconfirmed', portalMessage: 'Access code not valid.' } as const;
   await updateShownJob(preview, {
-    state: 'failed',
-    refunded: true,
     result,
     targetExternalId: `${TISS_DEMO_TARGETS.group}-removed`,
   });
-  await preview.page.reload();
   await preview.waitForText(result.portalMessage);
   await preview.capture('jobDetail-pin-unconfirmed');
 }
@@ -76,9 +74,12 @@ export async function runScenario(preview: Preview): Promise<void> {
   await openTargets(preview, 'group', 'Databases');
   await pressText(preview, 'Group 4');
   await pressText(preview, t('registration.modes.local'));
+  await preview.page.evaluate(() => (window.belfry.localNotifications.allowsExactAlarms = false));
   await submitJob(preview);
   await preview.pressButton(t('registration.form.noticeConfirm'));
   await waitForJobDetail(preview);
+  await preview.capture('jobDetail-exact-alarms-denied');
+  await preview.page.evaluate(() => (window.belfry.localNotifications.allowsExactAlarms = true));
   await captureScheduledJob(preview);
   await captureCancellation(preview);
 

@@ -1,27 +1,17 @@
 import type { Preview } from '../Preview';
+import { captureLoadStates, captureOffline } from '../steps/captureLoadStates';
 import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
 import { pressText } from '../steps/jobForm';
-import { refuseFirestoreAccess } from '../steps/serverFaults';
 import { waitForEmptyOutbox } from '../steps/waitForEmptyOutbox';
 
 function failNextPortalRequest({ backend }: Preview): void {
   backend.simulators.tiss.faults.push({ matchesRequest: () => true, response: { status: 503 } });
 }
 
-/** Starts the app at `path`, because a running app has already pulled the jobs. */
-async function captureJobPull(preview: Preview, name: string, path: string): Promise<void> {
-  const { t, page } = preview;
-  const restoreAccess = await refuseFirestoreAccess(preview);
-  await capturePending(preview, `jobLoading-${name}-loading`, 'firestore', () =>
-    page.goto(new URL(path, page.url()).href),
-  );
-  await preview.waitForText(t('common.errors.unexpectedTitle'));
-  await preview.capture(`jobLoading-${name}-failed`);
-  await restoreAccess();
-  await preview.setOnline(false);
-  await preview.capture(`jobLoading-${name}-offline`);
-  await preview.setOnline(true);
+/** A running app has already pulled the jobs, so their loading state needs a restart. */
+async function restartApp({ page }: Preview, path: string): Promise<void> {
+  await page.goto(new URL(path, page.url()).href);
 }
 
 async function capturePortalQuery(preview: Preview, name: string, rowText: string): Promise<void> {
@@ -32,9 +22,7 @@ async function capturePortalQuery(preview: Preview, name: string, rowText: strin
   );
   await preview.waitForText(preview.t('registration.catalogue.unavailableMessage'));
   await preview.capture(`jobLoading-${name}-failed`);
-  await preview.setOnline(false);
-  await preview.capture(`jobLoading-${name}-offline`);
-  await preview.setOnline(true);
+  await captureOffline(preview, `jobLoading-${name}-offline`);
 }
 
 async function captureAccessRefusal(preview: Preview): Promise<void> {
@@ -66,8 +54,8 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.signIn({ credits: 1 });
   await connectUniversity(preview);
   await waitForEmptyOutbox(preview);
-  await captureJobPull(preview, 'detail', '/jobs/unknown');
-  await captureJobPull(preview, 'list', '/jobs');
+  await captureLoadStates(preview, 'jobLoading-detail', () => restartApp(preview, '/jobs/unknown'));
+  await captureLoadStates(preview, 'jobLoading-list', () => restartApp(preview, '/jobs'));
 
   await preview.pressButton(t('registration.form.title'));
   await captureAccessRefusal(preview);

@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@belfry/core/time/durations';
 import { TISS_DEMO_TARGETS } from '../../simulators/tiss/demoTargets';
 import type { Preview } from '../Preview';
 import { advanceOpenJob } from '../steps/advanceOpenJob';
+import { captureOffline } from '../steps/captureLoadStates';
 import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
 import { openTargets, pressText, submitJob, waitForJobDetail } from '../steps/jobForm';
@@ -82,9 +83,7 @@ async function captureList(preview: Preview): Promise<void> {
   await waitForJobDetail(preview);
   await preview.pressButton(t('common.back'));
   await preview.capture('jobs-list');
-  await preview.setOnline(false);
-  await preview.capture('jobs-list-offline');
-  await preview.setOnline(true);
+  await captureOffline(preview, 'jobs-list-offline');
   await preview.pressButton(t('common.back'));
   await preview.capture('jobs-home-card');
 }

@@ -1,6 +1,7 @@
 import type { Preview } from '../Preview';
 import { capturePending } from '../steps/capturePending';
 import { connectUniversity } from '../steps/connectUniversity';
+import { waitForEmptyOutbox } from '../steps/waitForEmptyOutbox';
 
 async function captureScreen(preview: Preview, rowText: string, name: string): Promise<void> {
   await preview.findText(rowText).click();
@@ -17,10 +18,26 @@ async function captureAbout(preview: Preview): Promise<void> {
   await preview.pressButton(t('common.back'));
 }
 
+async function captureSignInMethodRequest(preview: Preview): Promise<void> {
+  const { t, page } = preview;
+  const request = await page.evaluateHandle(() => Promise.withResolvers<void>());
+  await request.evaluate(({ promise }) => {
+    window.belfry.firebase.auth.authStateReady = () => promise;
+  });
+  await preview.pressButton(t('common.continue'));
+  await preview.capture('settings-delete-loading');
+  await request.evaluate(({ reject }) => {
+    Reflect.deleteProperty(window.belfry.firebase.auth, 'authStateReady');
+    reject(new Error('Restoring the user failed'));
+  });
+  await preview.capture('settings-delete-load-failed');
+  await preview.pressButton(t('common.retry'));
+}
+
 async function captureDeletion(preview: Preview): Promise<void> {
   const { t } = preview;
   await captureScreen(preview, t('settings.deletion.title'), 'delete');
-  await preview.pressButton(t('common.continue'));
+  await captureSignInMethodRequest(preview);
   await preview.capture('settings-delete-confirm');
   await preview.enterText(t('account.password'), 'wrong-password');
   await capturePending(preview, 'settings-delete-submitting', 'auth', () =>
@@ -50,6 +67,7 @@ export async function runScenario(preview: Preview): Promise<void> {
   const { t, page } = preview;
   await preview.signIn({ plan: 'pro', credits: 3 });
   await connectUniversity(preview);
+  await waitForEmptyOutbox(preview);
   await preview.openLink('belfry://settings');
   await preview.capture('settings-top');
   await captureScreen(preview, '@belfry.test', 'name');

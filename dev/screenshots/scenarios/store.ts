@@ -3,8 +3,8 @@ import { HOUR_MS } from '@belfry/core/time/durations';
 import { addLedgerEntry } from '../../../functions/src/billing/addLedgerEntry';
 import type { FakeBilling } from '../../fakes/fakeBilling';
 import type { Preview } from '../Preview';
+import { captureLoadStates, captureOffline } from '../steps/captureLoadStates';
 import { capturePending } from '../steps/capturePending';
-import { refuseFirestoreAccess } from '../steps/serverFaults';
 
 async function configureBilling(
   { page }: Preview,
@@ -61,23 +61,14 @@ async function captureProductRequest(preview: Preview): Promise<void> {
   });
   await preview.waitForText(t('common.errors.unexpectedTitle'));
   await preview.capture('store-load-failed');
-  await preview.setOnline(false);
-  await preview.capture('store-offline');
-  await preview.setOnline(true);
+  await captureOffline(preview, 'store-offline');
 }
 
 async function captureEmptyHistory(preview: Preview): Promise<void> {
   const { t } = preview;
-  const restoreAccess = await refuseFirestoreAccess(preview);
-  await capturePending(preview, 'store-history-loading', 'firestore', () =>
+  await captureLoadStates(preview, 'store-history', () =>
     preview.pressButton(t('billing.history.open')),
   );
-  await preview.waitForText(t('common.errors.unexpectedTitle'));
-  await preview.capture('store-history-failed');
-  await restoreAccess();
-  await preview.setOnline(false);
-  await preview.capture('store-history-offline');
-  await preview.setOnline(true);
   await preview.waitForText(t('billing.history.emptyTitle'));
   await preview.capture('store-history-empty');
   await preview.pressButton(t('common.back'));
