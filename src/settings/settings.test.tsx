@@ -148,7 +148,17 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
-  it('removes it from the server and the phone, and keeps the authenticator', async () => {
+  it('removes it from the server and the phone', async () => {
+    const { student, phone } = await launchSettings();
+
+    await submitDeletion(student.password);
+
+    await screen.findByText('Your account has been deleted.');
+    expect(await readDocument(`users/${student.userId}`)).toBeUndefined();
+    expect(await readStorage(phone)).not.toContain(student.userId);
+  });
+
+  it('keeps the authenticator entries', async () => {
     const { student, phone } = await launchSignedIn();
     await openTab('Codes');
     await pressButton('Add a code');
@@ -159,8 +169,6 @@ describe('deleting the account', () => {
     await submitDeletion(student.password);
 
     await screen.findByText('Your account has been deleted.');
-    expect(await readDocument(`users/${student.userId}`)).toBeUndefined();
-    expect(await readStorage(phone)).not.toContain(student.userId);
     await pressButton('Use the authenticator without an account');
     expect(await screen.findByText('University')).toBeOnTheScreen();
   });

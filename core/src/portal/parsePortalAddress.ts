@@ -1,6 +1,6 @@
 export type PortalAddressKind = 'icalendar' | 'moodle' | 'canvas';
 
-export type PortalAddressError =
+type PortalAddressError =
   | 'empty'
   | 'invalid_address'
   | 'unsupported_scheme'
@@ -9,8 +9,7 @@ export type PortalAddressError =
   /** A calendar link that is only a host. */
   | 'missing_feed_path';
 
-export type PortalAddressResult =
-  { ok: true; url: string } | { ok: false; error: PortalAddressError };
+type PortalAddressResult = { ok: true; url: string } | { ok: false; error: PortalAddressError };
 
 const MAX_INPUT_LENGTH = 4000;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;

@@ -1,7 +1,7 @@
 import type { BannerSettings } from './settings';
 import type { BannerState, RowError, ScheduleRow, Section, Student } from './state';
 
-export interface RowUpdate {
+interface RowUpdate {
   row: ScheduleRow;
   action: string;
 }

@@ -1,6 +1,6 @@
 import { submitForm } from '@belfry/core/connectors/tiss/facesRequests';
 import { fetchOption } from '@belfry/core/connectors/tiss/fetchRegistrationPage';
-import { listOptionButtons, parseWrapper } from '@belfry/core/connectors/tiss/parseOption';
+import { listOptionButtons } from '@belfry/core/connectors/tiss/parseOption';
 import { expect, it } from 'vitest';
 
 import { TISS_DEMO_TARGETS } from './demoTargets';
@@ -25,7 +25,7 @@ it('answers a GET without the handshake with the loading page', async () => {
 it('accepts a view state once', async () => {
   const { context } = await startTissTest();
   const { page, option } = await fetchOption(context, TISS_DEMO_TARGETS.openGroup);
-  const [{ name, value }] = listOptionButtons(parseWrapper(option));
+  const [{ name, value }] = listOptionButtons(option.html);
   await submitForm(context, page.form, { [name]: value });
 
   const { redirectUrl } = await submitForm(context, page.form, { [name]: value });

@@ -14,7 +14,7 @@ export const runTimeSchema = z.object({
 });
 export type RunTime = z.infer<typeof runTimeSchema>;
 
-export type ParsedRunTime =
+type ParsedRunTime =
   | { ok: true; runAt: number; isRepeated: boolean }
   | { ok: false; error: 'invalid_time' | 'skipped_time' | 'repeated_time' };
 

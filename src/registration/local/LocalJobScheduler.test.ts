@@ -83,10 +83,15 @@ it('registers on Banner with the PIN after a cold start', async () => {
   await waitForStoredJob(job, { result: { reason: 'registered' } });
 });
 
-it('stores a PIN encrypted, and only until the job has ended', async () => {
-  const { phone, job, moveJobs } = await startWithLocalJob({ pin: PIN });
+it('stores a PIN encrypted', async () => {
+  const { phone } = await startWithLocalJob({ pin: PIN });
+
   expect(await readStoredText(phone)).toContain('encryptedPin');
   expect(await readStoredText(phone)).not.toContain(PIN);
+});
+
+it('removes a PIN when its job has ended', async () => {
+  const { phone, job, moveJobs } = await startWithLocalJob({ pin: PIN });
 
   await moveJobs([job]);
 
@@ -156,6 +161,22 @@ it('reports a result that was reached offline when the network returns', async (
   await phone.setOnline(true);
 
   await waitForStoredJob(job, { result: { reason: 'no_network' }, refunded: true });
+});
+
+it('logs an attempt that fails after the phone went offline as no_network', async () => {
+  const { phone, job, moveJobs, account } = await startWithLocalJob();
+  const { transport } = phone;
+  phone.transport = async (request) => {
+    if (request.method === 'POST') phone.network.setState({ isOnline: false });
+    if (phone.network.getState().isOnline) return transport(request);
+    throw new PortalError('unreachable', 'No network');
+  };
+  await moveJobs([job]);
+  await waitForAssertion(() => expect(listJobs(account)[0].state).toBe('failed'));
+
+  await phone.setOnline(true);
+
+  await waitForLogEntry(job, { step: 'attempt', attemptNumber: 1, reason: 'no_network' });
 });
 
 it('recovers when the student reconnects after a failed session check', async () => {

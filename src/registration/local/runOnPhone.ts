@@ -1,4 +1,4 @@
-import type { JobResult, RegistrationJob } from '@belfry/core/model/job';
+import type { JobReason, RegistrationJob } from '@belfry/core/model/job';
 import type { Unsubscribe } from '@belfry/core/model/primitives';
 import type { PortalResult } from '@belfry/core/portal/PortalError';
 import { createDeadlineTransport } from '@belfry/core/registration/createDeadlineTransport';
@@ -51,17 +51,26 @@ function createRunRecorder(account: AccountScope, jobs: RegistrationJob[]): RunR
     releases.push(reservations.reserveRange(range));
   }
 
+  /** A request fails alike whether the portal or the phone is offline. */
+  function correctReason<Outcome extends { reason: JobReason | 'ambiguous' }>(
+    outcome: Outcome,
+  ): Outcome {
+    const isOffline = !account.services.network.getState().isOnline;
+    return isOffline && outcome.reason === 'portal_unavailable'
+      ? { ...outcome, reason: 'no_network' }
+      : outcome;
+  }
+
   return {
     releaseThread: combineUnsubscribes(releases),
     onEvent: (jobId, event) => {
       const job = jobs.find(({ id }) => id === jobId);
       if (job && event.step === 'clock_sync') reserveOpening(job.runAt - (event.offsetMs ?? 0));
-      reservations.runOrDefer(() => reportEvent(account, jobId, event));
+      const reported = event.step === 'attempt' ? correctReason(event) : event;
+      reservations.runOrDefer(() => reportEvent(account, jobId, reported));
     },
     onResult: (jobId, result) => {
-      const isOffline =
-        result.reason === 'portal_unavailable' && !account.services.network.getState().isOnline;
-      const reported: JobResult = isOffline ? { ...result, reason: 'no_network' } : result;
+      const reported = correctReason(result);
       reservations.runOrDefer(() => reportResult(account, jobId, reported));
     },
   };

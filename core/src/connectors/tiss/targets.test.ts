@@ -20,7 +20,7 @@ async function listSavedTargets() {
 }
 
 describe('a saved page', () => {
-  it('gives the places, the dates and the opening in Vienna time', async () => {
+  it('reads the seat counts, the dates and the opening in Vienna time', async () => {
     const [target] = await listSavedTargets();
 
     expect(target).toMatchObject({
