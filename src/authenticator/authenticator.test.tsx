@@ -159,6 +159,19 @@ describe('protection', () => {
     await expectText(CODE);
   });
 
+  it('lets the student close a started backup while it is locked', async () => {
+    const phone = await launchWithCode();
+    await pressButton('Back up now');
+    await enterText('Passphrase', 'correct horse');
+    phone.deviceLock.result = 'cancelled';
+    await setAppStatus(phone, 'background');
+    await setAppStatus(phone, 'active');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   it('runs one lock check for each visit', async () => {
     const phone = await launchWithCode();
 

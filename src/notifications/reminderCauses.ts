@@ -12,7 +12,7 @@ export type ReminderCause =
   | { source: 'exams' | 'classes'; occursAt: number; record: CalendarEvent }
   | { source: 'deadlines'; occursAt: number; record: CourseworkItem };
 
-export interface ReminderData {
+interface ReminderData {
   /** Without hidden ones, in chronological order. */
   events: readonly CalendarEvent[];
   coursework: readonly CourseworkItem[];

@@ -56,31 +56,33 @@ export function ExportCodesScreen(): ReactNode {
     );
   }
   return (
-    <PassphraseScreen
-      operation="export"
-      header={header}
-      isRunning={submit.isRunning}
-      fraction={fraction}
-      onSubmit={submit.run}
-    >
-      <Text color="textSecondary">{t('authenticator.export.intro')}</Text>
-      <FormTextField
-        control={control}
-        name="passphrase"
-        label={t('authenticator.fields.passphrase')}
-        hint={lengthHint}
-        isSecret
-        autoComplete="new-password"
-      />
-      <FormTextField
-        control={control}
-        name="confirmation"
-        label={t('authenticator.export.confirmation')}
-        isSecret
-        autoComplete="new-password"
-      />
-      <Banner tone="warning" message={t('authenticator.export.warning')} />
+    <>
+      <PassphraseScreen
+        operation="export"
+        header={header}
+        isRunning={submit.isRunning}
+        fraction={fraction}
+        onSubmit={submit.run}
+      >
+        <Text color="textSecondary">{t('authenticator.export.intro')}</Text>
+        <FormTextField
+          control={control}
+          name="passphrase"
+          label={t('authenticator.fields.passphrase')}
+          hint={lengthHint}
+          isSecret
+          autoComplete="new-password"
+        />
+        <FormTextField
+          control={control}
+          name="confirmation"
+          label={t('authenticator.export.confirmation')}
+          isSecret
+          autoComplete="new-password"
+        />
+        <Banner tone="warning" message={t('authenticator.export.warning')} />
+      </PassphraseScreen>
       {discardGuard.dialog}
-    </PassphraseScreen>
+    </>
   );
 }

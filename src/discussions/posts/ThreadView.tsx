@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { runInBackground } from '../../services/runInBackground';
 import { useServices } from '../../services/scopes';
+import { useIsOnline } from '../../sync/useIsOnline';
 import { RowGroup, RowGroupItem } from '../../ui/Card';
-import { LiveState } from '../../ui/LiveState';
 import { Screen } from '../../ui/Screen';
 import { ScreenList } from '../../ui/ScreenList';
 import { StackHeader } from '../../ui/StackHeader';
@@ -25,6 +25,7 @@ import { usePostList } from './usePostList';
 export function ThreadView({ thread }: { thread: Post }): ReactNode {
   const { t } = useTranslation();
   const { logger } = useServices();
+  const isOnline = useIsOnline();
   const { community } = useOpenCommunity();
   const listKey = { communityId: community.id, threadId: thread.id };
   const list = usePostList(thread.id, 'top');
@@ -47,6 +48,7 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
       {t('discussions.replies.count', { count: Math.max(thread.replyCount, replies.length) })}
     </Text>
   );
+  const skeleton = isOnline && list.status.error === null ? <SkeletonPosts postCount={2} /> : null;
   const emptyState = isOpen ? (
     <Text variant="rowRegular" color="textSecondary" align="center">
       {t('discussions.replies.empty')}
@@ -71,20 +73,14 @@ export function ThreadView({ thread }: { thread: Post }): ReactNode {
         )}
         ListHeaderComponent={
           <PostListHeader list={list} title={title}>
-            {(list.isLoaded || replies.length > 0) && <StaleDataBanner status={list.status} />}
+            <StaleDataBanner status={list.status} />
             <RowGroup>
               <PostView post={thread} />
             </RowGroup>
             {!isOpen && <ClosedThreadDraft list={listKey} />}
           </PostListHeader>
         }
-        ListEmptyComponent={
-          list.isLoaded ? (
-            emptyState
-          ) : (
-            <LiveState status={list.status} skeleton={<SkeletonPosts postCount={2} />} />
-          )
-        }
+        ListEmptyComponent={list.isLoaded ? emptyState : skeleton}
         ListFooterComponent={<PostListFooter list={list} />}
         onEndReached={list.loadNextPage}
       />
