@@ -60,7 +60,7 @@ async function captureRetries(preview: Preview, userId: string): Promise<void> {
     result,
     targetExternalId: `${TISS_DEMO_TARGETS.group}-removed`,
   });
-  await preview.waitForText(result.portalMessage);
+  await preview.findText(result.portalMessage).scrollIntoViewIfNeeded();
   await preview.capture('jobDetail-pin-unconfirmed');
 }
 
@@ -79,7 +79,6 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.pressButton(t('registration.form.noticeConfirm'));
   await waitForJobDetail(preview);
   await preview.capture('jobDetail-exact-alarms-denied');
-  await preview.page.evaluate(() => (window.belfry.localNotifications.allowsExactAlarms = true));
   await captureScheduledJob(preview);
   await captureCancellation(preview);
 

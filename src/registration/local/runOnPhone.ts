@@ -46,7 +46,7 @@ function createRunRecorder(account: AccountScope, jobs: RegistrationJob[]): RunR
   function reserveOpening(openingMs: number): void {
     const range = {
       startsAt: openingMs - RESERVATION_LEAD_MS,
-      endsAt: openingMs + RESERVATION_DURATION_MS,
+      endsAt: Math.max(openingMs, account.services.clock.getNowMs()) + RESERVATION_DURATION_MS,
     };
     releases.push(reservations.reserveRange(range));
   }
