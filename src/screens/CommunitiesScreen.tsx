@@ -7,7 +7,6 @@ import { useFailedEntries } from '../discussions/queue/outboxEntries';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { ActionMenu } from '../ui/ActionMenu';
 import { Banner } from '../ui/Banner';
-import { ScrollScreen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function CommunitiesScreen(): ReactNode {
@@ -29,19 +28,15 @@ export function CommunitiesScreen(): ReactNode {
       <NotificationsButton />
     </TabHeader>
   );
-  return (
-    <ScrollScreen header={header}>
-      {failedCount > 0 && (
-        <Banner
-          tone="danger"
-          message={t('discussions.queue.failedCount', { count: failedCount })}
-          action={{
-            label: t('discussions.queue.show'),
-            onPress: () => navigation.navigate('UnsentPosts'),
-          }}
-        />
-      )}
-      <CommunityList />
-    </ScrollScreen>
+  const notice = failedCount > 0 && (
+    <Banner
+      tone="danger"
+      message={t('discussions.queue.failedCount', { count: failedCount })}
+      action={{
+        label: t('discussions.queue.show'),
+        onPress: () => navigation.navigate('UnsentPosts'),
+      }}
+    />
   );
+  return <CommunityList header={header} notice={notice} />;
 }
