@@ -43,14 +43,14 @@ function startReminderUpdates(account: AccountScope): Unsubscribe {
 }
 
 function startChannelNaming({ device: { i18n }, services }: AccountScope): Unsubscribe {
-  function nameChannels(): void {
+  function updateChannelNames(): void {
     const names = i18n.t('reminders.channels', { returnObjects: true });
     const naming = services.localNotifications.setChannelNames(names);
     runInBackground(services.logger, 'Naming the notification channels', naming);
   }
-  nameChannels();
-  i18n.on('languageChanged', nameChannels);
-  return () => i18n.off('languageChanged', nameChannels);
+  updateChannelNames();
+  i18n.on('languageChanged', updateChannelNames);
+  return () => i18n.off('languageChanged', updateChannelNames);
 }
 
 export const reminderTasks: AccountTask[] = [startChannelNaming, startReminderUpdates];

@@ -22,6 +22,7 @@ export function TabHeader({ title, subtitle, isOnGradient, children }: TabHeader
           color={isOnGradient ? 'onGradient' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
           style={styles.title}
         >
           {title}
