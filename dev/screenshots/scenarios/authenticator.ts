@@ -89,4 +89,13 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.page.clock.setSystemTime(Date.now());
   await preview.pressButton(t('authenticator.missingKey.reset'));
   await preview.capture('authenticator-reset');
+
+  await preview.page.evaluate(() => {
+    window.belfry.secureStore.getItem = () =>
+      Promise.reject(new Error('The keychain is unavailable'));
+  });
+  await preview.pressButton(t('common.cancel'));
+  await preview.pressButton(t('common.retry'));
+  await preview.waitForText(t('authenticator.lock.unavailable'));
+  await preview.capture('authenticator-unavailable');
 }

@@ -55,4 +55,10 @@ export async function runScenario(preview: Preview): Promise<void> {
   await openOriginal(preview, userId, preview.backend.simulators.tiss.portal.baseUrl);
   await preview.waitForText(t('university.browser.heldTitle'));
   await preview.capture('browser-registration-in-progress');
+
+  await preview.openLink('belfry://jobs');
+  await preview.pressButton(t('registration.form.title'));
+  await openTargets(preview, 'exam', 'Statistics');
+  await preview.waitForText(t('registration.catalogue.heldMessage'));
+  await preview.capture('browser-catalogue-during-registration');
 }

@@ -59,6 +59,20 @@ async function captureThread(preview: Preview): Promise<void> {
   await preview.pressButton(t('common.close'));
 }
 
+async function captureReplyEditing(preview: Preview): Promise<void> {
+  const { t } = preview;
+  await preview.enterText(t('discussions.composer.reply'), 'That settles it.');
+  await preview.pressButton(t('discussions.composer.send'));
+  await preview.page.getByRole('button', { name: t('discussions.post.ownMenu') }).waitFor();
+  await preview.findText(t('discussions.queue.pending')).waitFor({ state: 'hidden' });
+  const releaseRequests = await holdRequests(preview, 'firestore');
+  await selectMenuItem(preview, t('discussions.post.ownMenu'), t('common.edit'));
+  await preview.capture('discussionsStates-edit-loading');
+  await captureOffline(preview, 'discussionsStates-edit-offline');
+  releaseRequests();
+  await preview.pressButton(t('common.close'));
+}
+
 export async function runScenario(preview: Preview): Promise<void> {
   const { t, backend } = preview;
   const userId = await preview.signIn();
@@ -73,6 +87,7 @@ export async function runScenario(preview: Preview): Promise<void> {
 
   await captureThreads(preview);
   await captureThread(preview);
+  await captureReplyEditing(preview);
 
   await backend.services.firestore
     .doc(`connections/${getConnectionId(userId, university?.id ?? '')}`)

@@ -1,3 +1,4 @@
+import { REQUEST_LIFETIME_MS } from '@belfry/core/model/relayMessage';
 import type { Page, Route } from 'playwright-core';
 
 import type { LinkState } from '../../../extension/src/linkState';
@@ -12,6 +13,18 @@ import { PhoneClient } from '../../extension/PhoneClient';
 import { startSignInSite } from '../../extension/startSignInSite';
 import type { Preview } from '../Preview';
 import { VARIANTS } from '../variants';
+
+async function shiftWorkerClock(browser: ExtensionBrowser, offsetMs: number): Promise<void> {
+  const worker = browser.page
+    .context()
+    .serviceWorkers()
+    .find((candidate) => candidate.url().includes(browser.extension.id));
+  if (worker === undefined) throw new Error('The extension has no running service worker');
+  await worker.evaluate((shiftMs) => {
+    const getNowMs = Date.now;
+    Date.now = () => getNowMs() + shiftMs;
+  }, offsetMs);
+}
 
 async function captureStates(
   { backend, variantName }: Preview,
@@ -46,6 +59,13 @@ async function captureStates(
     .update({ lastRequestAt: Date.now() });
   await popup.locator('button.primary').click();
   await captureState(popup, 'throttled');
+
+  await phone.resetThrottle();
+  popup = await browser.openPopup();
+  await requestCode(popup);
+  await shiftWorkerClock(browser, REQUEST_LIFETIME_MS);
+  await captureState(popup, 'timeout');
+  await shiftWorkerClock(browser, -REQUEST_LIFETIME_MS);
 
   await phone.sendCode('482913', null);
   popup = await captureState(await browser.openPopup(), 'code');
