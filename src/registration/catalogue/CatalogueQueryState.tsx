@@ -36,13 +36,23 @@ export function CatalogueQueryState({ connectionId, query }: CatalogueQueryState
   if (error === null || isFetching) return <SkeletonRows />;
   if (!isOnline || !(error instanceof PortalError))
     return <ErrorState error={error} onRetry={retry.onPress} />;
+  if (isHeld) {
+    return (
+      <EmptyState
+        icon="flash"
+        title={t('university.browser.heldTitle')}
+        message={t('registration.catalogue.heldMessage')}
+        action={retry}
+      />
+    );
+  }
   if (error.failure !== 'session_expired') {
     return (
       <EmptyState
         icon="construct-outline"
         tone="warning"
         title={t('registration.reasons.portal_unavailable')}
-        message={t(`registration.catalogue.${isHeld ? 'held' : 'unavailable'}Message`)}
+        message={t('registration.catalogue.unavailableMessage')}
         action={retry}
       />
     );
