@@ -15,6 +15,11 @@ import { VARIANTS, type VariantName } from './variants';
 const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
 const ANIMATION_DURATION_MS = 500;
 
+interface StudentOptions {
+  credits?: number;
+  plan?: Plan;
+}
+
 /** The module `dev/screenshots/scenarios/<name>.ts`. It starts on Welcome, on a fresh install. */
 export interface Scenario {
   runScenario: (preview: Preview) => Promise<void>;
@@ -101,13 +106,22 @@ export class Preview {
     await this.page.evaluate((value) => window.belfry.setOnline(value), isOnline);
   }
 
+  async createStudent(options: StudentOptions = {}): Promise<{ userId: string; email: string }> {
+    const email = `student-${randomUUID().slice(0, 6)}@belfry.test`;
+    const userId = await createAccount(this.backend.services, {
+      ...STUDENT_LOGIN,
+      email,
+      ...options,
+    });
+    return { userId, email };
+  }
+
   /** Signs in as a new student, which opens University Connect, and returns the user id. */
-  async signIn(options: { credits?: number; plan?: Plan } = {}): Promise<string> {
-    const login = { ...STUDENT_LOGIN, email: `student-${randomUUID().slice(0, 6)}@belfry.test` };
-    const userId = await createAccount(this.backend.services, { ...login, ...options });
+  async signIn(options?: StudentOptions): Promise<string> {
+    const { userId, email } = await this.createStudent(options);
     await this.pressButton(this.t('account.continueWith.email'));
-    await this.enterText(this.t('account.email'), login.email);
-    await this.enterText(this.t('account.password'), login.password);
+    await this.enterText(this.t('account.email'), email);
+    await this.enterText(this.t('account.password'), STUDENT_LOGIN.password);
     await this.pressButton(this.t('account.signIn.submit'));
     await this.page.getByTestId('tab-Home').waitFor({ state: 'attached' });
     return userId;

@@ -39,12 +39,13 @@ async function capturePasswordReset(preview: Preview): Promise<void> {
 
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
+  const { email } = await preview.createStudent();
   await preview.waitForText(t('account.welcome.title'));
   await preview.capture('account-welcome');
 
   await preview.pressButton(t('account.continueWith.email'));
   await preview.capture('account-sign-in');
-  await preview.enterText(t('account.email'), STUDENT_LOGIN.email);
+  await preview.enterText(t('account.email'), email);
   await preview.enterText(t('account.password'), 'wrong-password');
   await captureSubmission(preview, 'sign-in', t('account.signIn.submit'));
   await preview.waitForText(t('account.errors.wrongPassword'));
