@@ -18,7 +18,6 @@ export function AttachmentPills({ attachments }: AttachmentPillsProps): ReactNod
       {attachments.map(({ id, kind, name }) => (
         <Pill
           key={id}
-          tone="primary"
           icon={ATTACHMENT_ICONS[kind]}
           label={kind === 'file' ? name : t(`discussions.attachments.kinds.${kind}`)}
         />
