@@ -9,6 +9,8 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [path.resolve(__dirname, '..')];
   config.resolver.resolveRequest = releaseConfig.resolver.resolveRequest;
+  // Each new picture would otherwise start a refresh, whose badge appears in the next one.
+  config.resolver.blockList.push(/screenshots\/\w+\/[^/]+\.png$/);
   return config;
 }
 

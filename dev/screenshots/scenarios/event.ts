@@ -55,6 +55,7 @@ async function captureSeries(preview: Preview, records: SampleRecords): Promise<
   await preview.capture('event-hidden-items');
   await preview.pressButton(t('calendar.hidden.restoreItem', { title: 'Ethics' }));
   await preview.capture('event-nothing-hidden');
+  await preview.findText(t('calendar.hidden.restored')).waitFor({ state: 'hidden' });
 }
 
 async function captureUnsyncedChange(preview: Preview, records: SampleRecords): Promise<void> {
