@@ -28,7 +28,7 @@ function startAccountTasks(account: AccountScope | null): Unsubscribe {
 }
 
 export function startDeviceTasks(device: DeviceScope): Unsubscribe {
-  const { appState, firebase, locale, logger, network } = device.services;
+  const { appState, locale, logger, network } = device.services;
   const session = getSessionStore(device);
   let stopAccountTasks = startAccountTasks(session.getState().account);
 
