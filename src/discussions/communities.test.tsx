@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readDocument, writeDocument } from '../../test/support/backend';
 import {
@@ -51,7 +51,7 @@ describe('communities', () => {
     await selectMenuItem('More', 'Leave community');
     await pressButton('Leave');
 
-    expect(await screen.findByText('104.218 · No members yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('104.218 · No members yet')).toBeOnTheScreen());
   });
 
   it('shows a new thread in the list', async () => {

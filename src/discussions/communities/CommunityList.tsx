@@ -55,8 +55,7 @@ function ListItem({ community, isJoined, isFirst, isLast }: CommunityListItem): 
         </View>
       )}
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        {/* Without the key, a recycled row would keep another community's pending join. */}
-        <CommunityRow key={community.id} community={community} isJoined={isJoined} />
+        <CommunityRow community={community} isJoined={isJoined} />
       </RowGroupItem>
     </>
   );

@@ -61,6 +61,7 @@ export const CommunityRow = memo(function CommunityRow({
       onPress={() => navigation.navigate('Community', { communityId: community.id })}
     />
   ) : (
-    <ListRow {...rowProps} trailing={<JoinButton community={community} />} />
+    // Without the key, a recycled row would keep another community's pending join.
+    <ListRow {...rowProps} trailing={<JoinButton key={community.id} community={community} />} />
   );
 });
