@@ -6,6 +6,7 @@ import { onTestFinished } from 'vitest';
 
 import { createRecordingPush } from '../../../dev/fakes/createRecordingPush';
 import { readInheritedEnvironment } from '../../../dev/environment';
+import { retryClosedTransactions } from '../../../dev/functions/retryClosedTransactions';
 import { restrictToHost } from '../../../dev/restrictToHost';
 import { startIdentityProvider } from '../../../dev/simulators/identityProvider';
 import { startTissSimulator } from '../../../dev/simulators/tiss/startTissSimulator';
@@ -46,7 +47,7 @@ export async function startBackend(startSimulator = startTissSimulator) {
   const encryptionKey = randomBytes(32);
   const tasks = [];
   const services = {
-    firestore: getFirestore(app),
+    firestore: retryClosedTransactions(getFirestore(app)),
     clock: createSkippingClock(simulator),
     push: createRecordingPush(),
     transport: restrictToHost(nodeTransport, host),
