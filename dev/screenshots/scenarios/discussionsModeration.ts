@@ -1,7 +1,7 @@
 import type { Preview } from '../Preview';
+import { capturePending } from '../steps/capturePending';
 import { captureLoadStates, captureOffline } from '../steps/captureLoadStates';
 import { seedDemoCommunities } from '../steps/discussions';
-import { holdRequests } from '../steps/serverFaults';
 
 export async function runScenario(preview: Preview): Promise<void> {
   const { t } = preview;
@@ -31,10 +31,9 @@ export async function runScenario(preview: Preview): Promise<void> {
   await preview.page.keyboard.press('Escape');
   await preview.pressButton(t('common.back'));
 
-  const releaseRequests = await holdRequests(preview, 'functions');
-  await preview.pressButton(t('discussions.moderation.actions.restore'));
-  await preview.capture('discussionsModeration-restoring');
-  releaseRequests();
+  await capturePending(preview, 'discussionsModeration-restoring', 'functions', () =>
+    preview.pressButton(t('discussions.moderation.actions.restore')),
+  );
   await preview.waitForText(t('discussions.moderation.hiddenPosts.emptyTitle'));
   await preview.capture('discussionsModeration-hidden-empty');
 }

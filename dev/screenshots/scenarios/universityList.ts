@@ -1,4 +1,5 @@
 import type { Preview } from '../Preview';
+import { capturePending } from '../steps/capturePending';
 import { selectUniversity } from '../steps/connectUniversity';
 import { holdRequests, refuseFirestoreAccess } from '../steps/serverFaults';
 
@@ -23,10 +24,9 @@ async function captureUnlistedForm(preview: Preview): Promise<void> {
   await preview.capture('universityList-link-offline');
   await preview.setOnline(true);
 
-  const releaseRequests = await holdRequests(preview, 'portals');
-  await preview.pressButton(t('university.unlisted.import'));
-  await preview.capture('universityList-link-loading');
-  releaseRequests();
+  await capturePending(preview, 'universityList-link-loading', 'portals', () =>
+    preview.pressButton(t('university.unlisted.import')),
+  );
   await preview.waitForText(t('university.progress.doneTitle'));
   await preview.capture('universityList-link-imported');
 }
